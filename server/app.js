@@ -1,0 +1,46 @@
+const path = require('node:path');
+const compression = require('compression');
+const express = require('express');
+const { MAX_JSON_BYTES } = require('@keyway/rules/limits');
+const { requireUser } = require('./middleware/auth');
+const { answerErrors, unknownRoute } = require('./middleware/errors');
+const { requestLog } = require('./middleware/request-log');
+const { listedOrigins, securityHeaders } = require('./middleware/security');
+const { productPictures, webApp } = require('./middleware/static-files');
+const { loadFolder } = require('./utils/load-folder');
+
+function neverCache(req, res, next) {
+  res.setHeader('Cache-Control', 'no-store');
+  next();
+}
+
+/**
+ * Builds the Express app from the parts that it is handed. Each routes/<name>.js exports
+ * `(parts) => router` and answers under /api/<name>, to signed-in users only unless it sets `isPublic`.
+ */
+function createApp(parts) {
+  const { settings, log } = parts;
+  const app = express();
+  app.set('trust proxy', settings.trustProxy);
+  app.set('etag', false);
+  app.use(requestLog(log), securityHeaders(settings));
+
+  app.use(
+    '/api',
+    listedOrigins(settings),
+    neverCache,
+    compression({ threshold: '32kb' }),
+    express.json({ limit: MAX_JSON_BYTES }),
+  );
+  const signedIn = requireUser(parts);
+  for (const [name, routes] of loadFolder(path.join(__dirname, 'routes'))) {
+    app.use(`/api/${name}`, routes.isPublic ? [] : signedIn, routes(parts));
+  }
+
+  app.use('/media/products', productPictures(settings));
+  app.use(['/api', '/media'], unknownRoute);
+  app.use(webApp(), unknownRoute, answerErrors(log));
+  return app;
+}
+
+module.exports = { createApp };

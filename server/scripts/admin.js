@@ -1,0 +1,25 @@
+// The operator's commands. Each file in commands/ exports `(program, withParts) => void`.
+const path = require('node:path');
+const { program } = require('commander');
+const { openDatabase } = require('../config/database');
+const { readCommandSettings } = require('../config/settings');
+const { exitWith } = require('../utils/exit');
+const { loadFolder } = require('../utils/load-folder');
+
+/** Wraps a command's action, handing it `{ settings, db, log }` ahead of commander's arguments. */
+const withParts =
+  (action) =>
+  async (...args) => {
+    const settings = { ...readCommandSettings(), statementTimeoutMs: 0 };
+    const db = openDatabase(settings);
+    try {
+      await action({ settings, db, log: console }, ...args);
+    } finally {
+      await db.close();
+    }
+  };
+
+program.name('npm run admin --').description("Keyway's operator commands");
+for (const [, register] of loadFolder(path.join(__dirname, 'commands')))
+  register(program, withParts);
+program.parseAsync().catch(exitWith);

@@ -1,0 +1,13 @@
+const { buildParts } = require('./config/parts');
+const { readSettings } = require('./config/settings');
+const { serve } = require('./serve');
+const { exitWith } = require('./utils/exit');
+
+async function main() {
+  const settings = readSettings();
+  const { port, stop } = await serve(await buildParts(settings));
+  console.info(`Keyway is listening on ${settings.host}:${port}`);
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => stop().catch(exitWith));
+}
+
+main().catch(exitWith);

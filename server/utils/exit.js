@@ -1,0 +1,30 @@
+const { Refusal } = require('./refusal');
+
+const UNREACHABLE = [
+  'ECONNREFUSED',
+  'ENOTFOUND',
+  'EAI_AGAIN',
+  'ETIMEDOUT',
+  '28000',
+  '28P01',
+  '3D000',
+];
+
+function explain(error) {
+  if (error instanceof Refusal) return error.message;
+  if (error.code === 'EADDRINUSE') return `Port ${error.port} is taken. Set PORT to a free one.`;
+  if (UNREACHABLE.includes(error.code) || /^SASL|connection timeout/.test(error.message)) {
+    return `Cannot reach PostgreSQL (${error.message || error.code}). Start it, or set DATABASE_URL to postgres://user:password@host:5432/database.`;
+  }
+  if (error.code === '42P01')
+    return 'The database is not up to date. Run: npm run admin -- migrate';
+  return error.stack;
+}
+
+/** Ends a command with one line on what went wrong and what to do. */
+function exitWith(error) {
+  console.error(explain(error));
+  process.exit(1);
+}
+
+module.exports = { exitWith };
