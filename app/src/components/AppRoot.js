@@ -1,0 +1,3 @@
+import './browser.css';
+
+export { Fragment as default } from 'react';

@@ -1,0 +1,69 @@
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Colors, Elevation, Radius, Space } from '../constants/theme';
+import useIsDesktop from '../hooks/useIsDesktop';
+import IconButton from './IconButton';
+import Row from './Row';
+import Text from './Text';
+
+/**
+ * A sheet on a phone and a centred dialog on the desktop; render it only while it is open. It holds
+ * the focus. `footer` holds its buttons. While `dirty`, a stray tap beside it does not close it.
+ */
+export default function Dialog({ title, onClose, dirty, footer, children }) {
+  const isDesktop = useIsDesktop();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, { paddingTop: insets.top + Space.lg }, isDesktop && styles.centred]}
+      >
+        <View
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => !dirty}
+          onResponderRelease={() => onClose()}
+        />
+        <View style={[styles.panel, isDesktop ? styles.dialog : { paddingBottom: insets.bottom }]}>
+          <Row spread style={styles.head}>
+            <Text variant="title" level={2}>
+              {title}
+            </Text>
+            <IconButton icon="close" color="quiet" label="Close" onPress={() => onClose()} />
+          </Row>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+            {children}
+          </ScrollView>
+          {footer && (
+            <Row wrap style={styles.footer}>
+              {footer}
+            </Row>
+          )}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: Colors.scrim },
+  centred: { justifyContent: 'center', alignItems: 'center' },
+  panel: {
+    flexShrink: 1,
+    backgroundColor: Colors.card,
+    borderTopLeftRadius: Radius.lg,
+    borderTopRightRadius: Radius.lg,
+    ...Elevation.floating,
+  },
+  dialog: { width: 500, marginBottom: Space.lg, borderRadius: Radius.lg },
+  head: { paddingLeft: Space.md, paddingRight: Space.sm, paddingTop: Space.sm },
+  body: { padding: Space.md, paddingTop: Space.sm, gap: Space.md },
+  footer: { padding: Space.md, paddingTop: Space.sm },
+});

@@ -1,0 +1,8 @@
+import { StyleSheet, View } from 'react-native';
+import { Colors } from '../constants/theme';
+
+export default function Divider() {
+  return <View style={styles.line} />;
+}
+
+const styles = StyleSheet.create({ line: { height: 1, backgroundColor: Colors.border } });

@@ -1,0 +1,39 @@
+import { Image } from 'expo-image';
+import { StyleSheet, View } from 'react-native';
+import { Colors, Radius } from '../constants/theme';
+import { serverUrl } from '../services/http';
+import Mark from './Mark';
+
+/** A square catalog picture of a fixed size, so that nothing moves when it arrives. */
+export default function Picture({ url, placeholderUrl, size, alt = '', style }) {
+  return (
+    <View style={[styles.frame, !url && styles.missing, { width: size, height: size }, style]}>
+      {url ? (
+        <Image
+          source={serverUrl(url)}
+          placeholder={placeholderUrl && serverUrl(placeholderUrl)}
+          placeholderContentFit="contain"
+          contentFit="contain"
+          recyclingKey={url}
+          accessibilityLabel={alt}
+          alt={alt}
+          style={styles.image}
+        />
+      ) : (
+        <Mark size={size * 0.4} color="border" />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: Radius.sm,
+    backgroundColor: Colors.card,
+  },
+  missing: { backgroundColor: Colors.ground },
+  image: { width: '100%', height: '100%' },
+});

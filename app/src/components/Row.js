@@ -1,0 +1,28 @@
+import { StyleSheet, View } from 'react-native';
+import { Space } from '../constants/theme';
+
+/** Children side by side. `gap` is a key of Space; `spread` pushes them apart; `fill` takes the room left. */
+export default function Row({ gap = 'sm', wrap, spread, top, fill, style, ...props }) {
+  return (
+    <View
+      style={[
+        styles.row,
+        { gap: Space[gap] },
+        wrap && styles.wrap,
+        spread && styles.spread,
+        top && styles.top,
+        fill && styles.fill,
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+  spread: { justifyContent: 'space-between' },
+  top: { alignItems: 'flex-start' },
+  fill: { flex: 1 },
+});

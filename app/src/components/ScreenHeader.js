@@ -1,0 +1,54 @@
+import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { Space } from '../constants/theme';
+import useIsDesktop from '../hooks/useIsDesktop';
+import Column from './Column';
+import IconButton from './IconButton';
+import Row from './Row';
+import Text from './Text';
+
+/** A screen's title between its back button and its actions. `content` takes the title's place. */
+export default function ScreenHeader({ title, subtitle, content, actions }) {
+  const navigation = useNavigation();
+  const { key } = useRoute();
+  const isDesktop = useIsDesktop();
+  const canGoBack = useNavigationState(({ routes }) => routes[0].key !== key);
+
+  return (
+    <Row gap={isDesktop ? 'sm' : 'xs'} style={styles.header}>
+      {canGoBack && (
+        <IconButton
+          icon="arrow-back"
+          color="text"
+          label="Back"
+          onPress={() => navigation.goBack()}
+          style={styles.back}
+        />
+      )}
+      <Column gap="none" fill>
+        {content ?? (
+          <>
+            <Text
+              variant={isDesktop ? 'display' : 'title'}
+              level={1}
+              numberOfLines={isDesktop ? 2 : 1}
+            >
+              {title}
+            </Text>
+            {Boolean(subtitle) && (
+              <Text variant={isDesktop ? 'body' : 'small'} color="quiet" numberOfLines={1}>
+                {subtitle}
+              </Text>
+            )}
+          </>
+        )}
+      </Column>
+      {actions}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: 60, paddingVertical: Space.xs },
+  back: { marginLeft: -12 },
+});

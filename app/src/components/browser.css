@@ -1,0 +1,13 @@
+/* What React Native's styles cannot say. A field's frame shows its own focus. */
+:focus-visible {
+  outline: 2px solid #0b5c6b;
+  outline-offset: -2px;
+  box-shadow: inset 0 0 0 4px #ffffff;
+}
+
+input:focus-visible,
+textarea:focus-visible,
+[tabindex='-1']:focus-visible {
+  outline: none;
+  box-shadow: none;
+}

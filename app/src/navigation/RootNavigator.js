@@ -1,0 +1,49 @@
+import { reloadAppAsync } from 'expo';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+import CrashBoundary from '../components/CrashBoundary';
+import Loading from '../components/Loading';
+import { FONT_FILES } from '../constants/fonts';
+import { watchConnection } from '../services/connection';
+import { resumeSession, useSession } from '../stores/session';
+import SignedOutNavigator from './SignedOutNavigator';
+
+SplashScreen.preventAutoHideAsync();
+
+/** The signed-in app is a bundle of its own, which a browser fetches behind the sign-in screen. */
+function useSignedInBundle(wanted) {
+  const [bundle, setBundle] = useState({});
+  useEffect(() => {
+    if (wanted) import('./SignedInNavigator').then(setBundle, (error) => setBundle({ error }));
+  }, [wanted]);
+  if (bundle.error) throw bundle.error;
+  return bundle;
+}
+
+function Navigators() {
+  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+  const ready = useSession((state) => state.ready) && (fontsLoaded || fontError !== null);
+  const userId = useSession((state) => state.user?.id);
+  const { default: SignedInNavigator } = useSignedInBundle(ready || userId !== undefined);
+
+  useEffect(() => {
+    resumeSession();
+    return watchConnection();
+  }, []);
+  useEffect(() => {
+    if (ready) SplashScreen.hide();
+  }, [ready]);
+
+  if (!ready) return null;
+  if (!userId) return <SignedOutNavigator />;
+  return SignedInNavigator ? <SignedInNavigator key={userId} userId={userId} /> : <Loading />;
+}
+
+export default function RootNavigator() {
+  return (
+    <CrashBoundary onRetry={() => reloadAppAsync()}>
+      <Navigators />
+    </CrashBoundary>
+  );
+}

@@ -1,0 +1,102 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { lineKey } from '@keyway/rules/cart';
+import { plural } from '@keyway/rules/format';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import EmptyState from '../../components/EmptyState';
+import LinesHeading from '../../components/LinesHeading';
+import ListScreen from '../../components/ListScreen';
+import QueryState from '../../components/QueryState';
+import Text from '../../components/Text';
+import TotalBar from '../../components/TotalBar';
+import Totals from '../../components/Totals';
+import useGo from '../../hooks/useGo';
+import useIsDesktop from '../../hooks/useIsDesktop';
+import useOnline from '../../hooks/useOnline';
+import { refreshCart, useCart } from '../../stores/cart';
+import { removeLines } from '../../stores/cartActions';
+import { confirm } from '../../stores/confirm';
+import CartLine, { CART_COLUMNS } from './CartLine';
+
+function EmptyCart() {
+  const go = useGo();
+  return (
+    <EmptyState
+      icon="cart-outline"
+      title="Your cart is empty"
+      message="Scan your bins, type the part numbers you know, or browse the catalog."
+    >
+      <Button title="Browse categories" onPress={() => go('Categories')} />
+      <Button title="Quick order" variant="outline" onPress={() => go('QuickOrder')} />
+    </EmptyState>
+  );
+}
+
+async function emptyCart(lines) {
+  const agreed = await confirm({
+    title: 'Empty the cart?',
+    message: `This removes ${plural(lines.length, 'item')}, on all your devices.`,
+    confirmTitle: 'Empty cart',
+    danger: true,
+  });
+  if (agreed) await removeLines(lines);
+}
+
+export default function CartScreen() {
+  const go = useGo();
+  const online = useOnline();
+  const isDesktop = useIsDesktop();
+  const lines = useCart((cart) => cart.lines);
+  const totals = useCart((cart) => cart.totals);
+  const loaded = useCart((cart) => cart.loaded);
+  const refresh = useQuery({
+    queryKey: ['cart'],
+    queryFn: () => refreshCart({ force: true }).then(() => null),
+    subscribed: useIsFocused(),
+  });
+
+  const filled = lines.length > 0;
+  const checkOut = (
+    <Button title="Check out" size="lg" fill={!isDesktop} onPress={() => go('Checkout')} />
+  );
+  const summary = (
+    <Card title="Summary">
+      <Totals totals={totals} />
+      {isDesktop && checkOut}
+      {!online && (
+        <Text variant="small" color="quiet">
+          Your changes are saved on this device. You can place the order once you are back online.
+        </Text>
+      )}
+    </Card>
+  );
+
+  return (
+    <ListScreen
+      title="Cart"
+      actions={
+        filled && (
+          <Button title="Empty cart" variant="plain" size="sm" onPress={() => emptyCart(lines)} />
+        )
+      }
+      items={lines}
+      keyOf={lineKey}
+      heading={<LinesHeading columns={CART_COLUMNS} />}
+      renderItem={(line) => <CartLine line={line} />}
+      empty={
+        loaded ? <EmptyCart /> : <QueryState query={refresh}>{() => <EmptyCart />}</QueryState>
+      }
+      onRefresh={refresh.refetch}
+      aside={filled && summary}
+      footer={
+        filled &&
+        !isDesktop && (
+          <TotalBar label={`Total · ${plural(lines.length, 'item')}`} cents={totals.totalCents}>
+            {checkOut}
+          </TotalBar>
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,83 @@
+const { randomUUID } = require('node:crypto');
+const { test: base, expect } = require('@playwright/test');
+const bcrypt = require('bcryptjs');
+const { startKeyway } = require('../../server/test/support/keyway');
+
+/** Text that the user can see. Screens left behind stay in the page, hidden. */
+const shown = (scope, text, options) => scope.getByText(text, options).filter({ visible: true });
+
+const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+
+/** Notes each uncaught error, and each request to a host other than ours. */
+function watch(context, ownUrl, faults) {
+  context.on('weberror', (failure) => faults.push(failure.error().stack));
+  context.on('request', (request) => {
+    const url = new URL(request.url());
+    if (url.protocol !== 'data:' && url.origin !== ownUrl) faults.push(`Called ${url}`);
+  });
+}
+
+const test = base.extend({
+  /** The real server, serving the built web app. A worker's tests share it, each with its own account. */
+  keyway: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+    async ({}, use) => {
+      const keyway = await startKeyway();
+      await use(keyway);
+      await keyway.stop();
+    },
+    { scope: 'worker', timeout: 120_000 },
+  ],
+
+  baseURL: ({ keyway }, use) => use(keyway.url),
+
+  faults: [
+    async ({ context, keyway }, use) => {
+      const faults = [];
+      watch(context, keyway.url, faults);
+      await use(faults);
+      expect(faults).toEqual([]);
+    },
+    { auto: true },
+  ],
+
+  /** Gives a user a password, and returns it. */
+  givePassword: ({ keyway }, use) =>
+    use(async (user) => {
+      const password = randomUUID();
+      await keyway.db.run('UPDATE users SET password_hash = $2 WHERE id = $1', [
+        user.id,
+        await bcrypt.hash(password, 4),
+      ]);
+      return password;
+    }),
+
+  /** `openAs(user, path, page?)` opens the app as someone who signed in on that device earlier. */
+  openAs: ({ page, givePassword }, use) =>
+    use(async (user, path = '/', device = page) => {
+      const credentials = { email: user.email, password: await givePassword(user), cookie: true };
+      const { data } = await (
+        await device.request.post('/api/auth/login', {
+          data: credentials,
+          headers: { Origin: new URL((await device.goto('/api/health')).url()).origin },
+        })
+      ).json();
+      await device.evaluate(
+        (profile) => localStorage.setItem('keyway:profile', JSON.stringify(profile)),
+        { format: 1, user: data.user },
+      );
+      await device.goto(path);
+    }),
+
+  /** A page on a second device: a desktop if `page` is a phone, and a phone if it is a desktop. */
+  otherDevice: async ({ browser, keyway, faults, viewport }, use) => {
+    const context = await browser.newContext({
+      viewport: viewport.width < 900 ? { width: 1440, height: 900 } : { width: 390, height: 844 },
+    });
+    watch(context, keyway.url, faults);
+    await use(await context.newPage());
+    await context.close();
+  },
+});
+
+module.exports = { test, expect, shown, button };
