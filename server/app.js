@@ -7,7 +7,7 @@ const { answerErrors, unknownRoute } = require('./middleware/errors');
 const { requestLog } = require('./middleware/request-log');
 const { listedOrigins, securityHeaders } = require('./middleware/security');
 const { productPictures, webApp } = require('./middleware/static-files');
-const { loadFolder } = require('./utils/load-folder');
+const { loadModules } = require('./utils/load-modules');
 
 function neverCache(req, res, next) {
   res.setHeader('Cache-Control', 'no-store');
@@ -15,11 +15,11 @@ function neverCache(req, res, next) {
 }
 
 /**
- * Builds the Express app from the parts that it is handed. Each routes/<name>.js exports
- * `(parts) => router` and answers under /api/<name>, to signed-in users only unless it sets `isPublic`.
+ * Builds the Express app from the dependencies that it is handed. Each routes/<name>.js exports
+ * `(dependencies) => router` and answers under /api/<name>, to signed-in users only unless it sets `isPublic`.
  */
-function createApp(parts) {
-  const { settings, log } = parts;
+function createApp(dependencies) {
+  const { settings, log } = dependencies;
   const app = express();
   app.set('trust proxy', settings.trustProxy);
   app.set('etag', false);
@@ -32,9 +32,9 @@ function createApp(parts) {
     compression({ threshold: '32kb' }),
     express.json({ limit: MAX_JSON_BYTES }),
   );
-  const signedIn = requireUser(parts);
-  for (const [name, routes] of loadFolder(path.join(__dirname, 'routes'))) {
-    app.use(`/api/${name}`, routes.isPublic ? [] : signedIn, routes(parts));
+  const signedIn = requireUser(dependencies);
+  for (const [name, routes] of loadModules(path.join(__dirname, 'routes'))) {
+    app.use(`/api/${name}`, routes.isPublic ? [] : signedIn, routes(dependencies));
   }
 
   app.use('/media/products', productPictures(settings));

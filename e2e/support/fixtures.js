@@ -3,17 +3,18 @@ const { test: base, expect } = require('@playwright/test');
 const bcrypt = require('bcryptjs');
 const { startKeyway } = require('../../server/test/support/keyway');
 
-/** Text that the user can see. Screens left behind stay in the page, hidden. */
-const shown = (scope, text, options) => scope.getByText(text, options).filter({ visible: true });
+/** Locates visible text only, because inactive stack screens stay mounted but hidden. */
+const getVisibleText = (scope, text, options) =>
+  scope.getByText(text, options).filter({ visible: true });
 
-const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
 
-/** Notes each uncaught error, and each request to a host other than ours. */
-function watch(context, ownUrl, faults) {
-  context.on('weberror', (failure) => faults.push(failure.error().stack));
+/** Appends each uncaught error, and each request to an origin other than `ownUrl`, to `pageErrors`. */
+function recordPageErrors(context, ownUrl, pageErrors) {
+  context.on('weberror', (failure) => pageErrors.push(failure.error().stack));
   context.on('request', (request) => {
     const url = new URL(request.url());
-    if (url.protocol !== 'data:' && url.origin !== ownUrl) faults.push(`Called ${url}`);
+    if (url.protocol !== 'data:' && url.origin !== ownUrl) pageErrors.push(`Called ${url}`);
   });
 }
 
@@ -31,18 +32,18 @@ const test = base.extend({
 
   baseURL: ({ keyway }, use) => use(keyway.url),
 
-  faults: [
+  pageErrors: [
     async ({ context, keyway }, use) => {
-      const faults = [];
-      watch(context, keyway.url, faults);
-      await use(faults);
-      expect(faults).toEqual([]);
+      const pageErrors = [];
+      recordPageErrors(context, keyway.url, pageErrors);
+      await use(pageErrors);
+      expect(pageErrors).toEqual([]);
     },
     { auto: true },
   ],
 
-  /** Gives a user a password, and returns it. */
-  givePassword: ({ keyway }, use) =>
+  /** Sets a random password on `user` and returns it. */
+  setRandomPassword: ({ keyway }, use) =>
     use(async (user) => {
       const password = randomUUID();
       await keyway.db.run('UPDATE users SET password_hash = $2 WHERE id = $1', [
@@ -53,9 +54,13 @@ const test = base.extend({
     }),
 
   /** `openAs(user, path, page?)` opens the app as someone who signed in on that device earlier. */
-  openAs: ({ page, givePassword }, use) =>
+  openAs: ({ page, setRandomPassword }, use) =>
     use(async (user, path = '/', device = page) => {
-      const credentials = { email: user.email, password: await givePassword(user), cookie: true };
+      const credentials = {
+        email: user.email,
+        password: await setRandomPassword(user),
+        cookie: true,
+      };
       const { data } = await (
         await device.request.post('/api/auth/login', {
           data: credentials,
@@ -70,14 +75,14 @@ const test = base.extend({
     }),
 
   /** A page on a second device: a desktop if `page` is a phone, and a phone if it is a desktop. */
-  otherDevice: async ({ browser, keyway, faults, viewport }, use) => {
+  otherDevice: async ({ browser, keyway, pageErrors, viewport }, use) => {
     const context = await browser.newContext({
       viewport: viewport.width < 900 ? { width: 1440, height: 900 } : { width: 390, height: 844 },
     });
-    watch(context, keyway.url, faults);
+    recordPageErrors(context, keyway.url, pageErrors);
     await use(await context.newPage());
     await context.close();
   },
 });
 
-module.exports = { test, expect, shown, button };
+module.exports = { test, expect, getVisibleText, getButton };

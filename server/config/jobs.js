@@ -1,6 +1,6 @@
 const path = require('node:path');
 const { Logger, parseCronItems, run } = require('graphile-worker');
-const { loadFolder } = require('../utils/load-folder');
+const { loadModules } = require('../utils/load-modules');
 
 const jobLogger = (log) =>
   new Logger(() => (level, message) => {
@@ -8,21 +8,21 @@ const jobLogger = (log) =>
   });
 
 /**
- * Runs the jobs in jobs/. Each file is the job of its name and exports `run(parts, payload)`, with
+ * Runs the jobs in jobs/. Each file is the job of its name and exports `run(dependencies, payload)`, with
  * `cron` if it also runs on a schedule. A job that throws is tried again later.
  */
-function startJobs(parts) {
-  const jobs = loadFolder(path.join(__dirname, '../jobs'));
+function startJobs(dependencies) {
+  const jobs = loadModules(path.join(__dirname, '../jobs'));
   return run({
-    pgPool: parts.db.pool,
+    pgPool: dependencies.db.pool,
     concurrency: 3,
     noHandleSignals: true,
-    logger: jobLogger(parts.log),
+    logger: jobLogger(dependencies.log),
     taskList: Object.fromEntries(
       jobs.map(([name, job]) => [
         name,
         async (payload) => {
-          await job.run(parts, payload);
+          await job.run(dependencies, payload);
         },
       ]),
     ),

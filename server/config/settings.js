@@ -3,7 +3,7 @@ const dotenv = require('dotenv');
 const { cleanEnv, makeValidator, port, str } = require('envalid');
 const { IANAZone } = require('luxon');
 const { camelCase } = require('../utils/camel-case');
-const { Refusal } = require('../utils/refusal');
+const { AppError } = require('../utils/app-error');
 
 const ROOT = path.resolve(__dirname, '../..');
 const LOCAL_DATABASE_URL = 'postgres://127.0.0.1:5432/keyway_dev';
@@ -84,7 +84,7 @@ function readSpecs(env, specs) {
     const problems = Object.entries(errors).map(([name, error]) =>
       env[name] === undefined ? `${name} is not set.` : `${name} ${error.message}.`,
     );
-    if (problems.length > 0) throw new Refusal(500, 'bad_settings', problems.join('\n'));
+    if (problems.length > 0) throw new AppError(500, 'bad_settings', problems.join('\n'));
   };
   const values = cleanEnv(env, specs, { reporter });
   return Object.fromEntries(Object.keys(specs).map((name) => [camelCase(name), values[name]]));

@@ -1,6 +1,6 @@
 const { accessTokenReader } = require('../services/access-tokens');
 const { admitCaller } = require('../services/callers');
-const { Refusal, forbidden } = require('../utils/refusal');
+const { AppError, forbidden } = require('../utils/app-error');
 
 /** Sets `req.user` to `{ id, accountId, role, name, email, sessionId }`, within the rate limit. */
 function requireUser({ db, settings }) {
@@ -9,12 +9,12 @@ function requireUser({ db, settings }) {
     const token = req.headers.authorization?.match(/^Bearer (.+)$/i)?.[1];
     const sessionId = token && sessionIdOf(token);
     const caller = sessionId && (await admitCaller(db, sessionId));
-    if (!caller) throw new Refusal(401, 'signed_out', 'Sign in to continue.');
+    if (!caller) throw new AppError(401, 'signed_out', 'Sign in to continue.');
 
     const { requests, cartTag, ...user } = caller;
     if (requests > settings.rateLimitPerMinute) {
       res.set('Retry-After', '60');
-      throw new Refusal(
+      throw new AppError(
         429,
         'rate_limited',
         `The limit is ${settings.rateLimitPerMinute} requests a minute. Try again shortly.`,

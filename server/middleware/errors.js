@@ -1,24 +1,24 @@
-const { Refusal, notFound } = require('../utils/refusal');
+const { AppError, notFound } = require('../utils/app-error');
 
 function unknownRoute() {
   throw notFound('That address');
 }
 
-function refusalFor(error) {
-  if (error instanceof Refusal) return error;
+function toAppError(error) {
+  if (error instanceof AppError) return error;
   if (error.type === 'entity.too.large')
-    return new Refusal(413, 'too_large', 'A request can be up to 1 MB.');
+    return new AppError(413, 'too_large', 'A request can be up to 1 MB.');
   if (error.status >= 400 && error.status < 500)
-    return new Refusal(error.status, 'invalid', 'That request could not be read.');
+    return new AppError(error.status, 'invalid', 'That request could not be read.');
   return null;
 }
 
 const answerErrors = (log) => (error, req, res, next) => {
   if (res.headersSent) return next(error);
-  const refusal = refusalFor(error);
-  if (!refusal) log.error(`${req.id} ${error.stack}`);
+  const appError = toAppError(error);
+  if (!appError) log.error(`${req.id} ${error.stack}`);
   const { status, code, message, details } =
-    refusal ?? new Refusal(500, 'server_error', 'Something went wrong on our side. Try again.');
+    appError ?? new AppError(500, 'server_error', 'Something went wrong on our side. Try again.');
   return res.status(status).json({ success: false, code, message, ...details });
 };
 

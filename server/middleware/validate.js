@@ -1,6 +1,6 @@
 const { body, matchedData, param, query, validationResult } = require('express-validator');
 const { id, isBlank } = require('@keyway/rules/fields');
-const { Refusal, notFound } = require('../utils/refusal');
+const { AppError, notFound } = require('../utils/app-error');
 
 function tidy(value, field) {
   if (typeof value !== 'string') return value;
@@ -34,7 +34,7 @@ function validate(...groups) {
     const errors = validationResult(req)
       .array({ onlyFirstError: true })
       .map(({ path, msg }) => ({ field: path, message: msg }));
-    if (errors.length > 0) throw new Refusal(400, 'invalid', errors[0].message, { errors });
+    if (errors.length > 0) throw new AppError(400, 'invalid', errors[0].message, { errors });
     req.input = matchedData(req);
     next();
   };

@@ -23,20 +23,21 @@ const changeList = listInBody('changes', changeForm, {
   tooLong: `Send up to ${MAX_CHANGES_PER_REQUEST} changes at a time.`,
 });
 
-module.exports = (parts) => {
+module.exports = (dependencies) => {
   const router = express.Router();
 
   router.get('/', async (req, res) => {
-    if (!replyIfUnchanged(req, res, req.cartTag)) reply(res, await readCart(parts, req.user));
+    if (!replyIfUnchanged(req, res, req.cartTag))
+      reply(res, await readCart(dependencies, req.user));
   });
 
   router.put('/', validate(changeList), async (req, res) => {
-    reply(res, await changeCart(parts, req.user, req.input.changes));
+    reply(res, await changeCart(dependencies, req.user, req.input.changes));
   });
 
   router.patch('/checkout', validate(inBody(checkoutForm, { partial: true })), async (req, res) => {
-    await saveCheckoutForm(parts.db, req.user.id, req.input);
-    reply(res, await readCart(parts, req.user));
+    await saveCheckoutForm(dependencies.db, req.user.id, req.input);
+    reply(res, await readCart(dependencies, req.user));
   });
 
   return router;

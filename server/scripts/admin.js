@@ -1,13 +1,13 @@
-// The operator's commands. Each file in commands/ exports `(program, withParts) => void`.
+// The operator's commands. Each file in commands/ exports `(program, withDependencies) => void`.
 const path = require('node:path');
 const { program } = require('commander');
 const { openDatabase } = require('../config/database');
 const { readCommandSettings } = require('../config/settings');
 const { exitWith } = require('../utils/exit');
-const { loadFolder } = require('../utils/load-folder');
+const { loadModules } = require('../utils/load-modules');
 
 /** Wraps a command's action, handing it `{ settings, db, log }` ahead of commander's arguments. */
-const withParts =
+const withDependencies =
   (action) =>
   async (...args) => {
     const settings = { ...readCommandSettings(), statementTimeoutMs: 0 };
@@ -20,6 +20,6 @@ const withParts =
   };
 
 program.name('npm run admin --').description("Keyway's operator commands");
-for (const [, register] of loadFolder(path.join(__dirname, 'commands')))
-  register(program, withParts);
+for (const [, register] of loadModules(path.join(__dirname, 'commands')))
+  register(program, withDependencies);
 program.parseAsync().catch(exitWith);

@@ -33,7 +33,7 @@ test('rounds up to whole packs with a notice, and stops under 9,999', async () =
 test('20 adds at the same moment make one line of 20', async () => {
   const [buyer, sku] = await buyerAnd();
   await Promise.all(Array.from({ length: 20 }, () => buyer.addToCart(sku)));
-  assert.deepEqual(quantities(await buyer.cart()), [20]);
+  assert.deepEqual(quantities(await buyer.getCart()), [20]);
 });
 
 test('a replay that starts twice doubles nothing and keeps the order of lines', async () => {
@@ -49,7 +49,7 @@ test('a replay that starts twice doubles nothing and keeps the order of lines', 
   const replies = await Promise.all([1, 2].map(() => buyer.changeCart(...adds.slice(65))));
 
   assert.deepEqual(replies[0].outcomes, replies[1].outcomes);
-  const { lines } = await buyer.cart();
+  const { lines } = await buyer.getCart();
   assert.deepEqual(
     lines.map(({ sku, qty }) => [sku, qty]),
     products.map(({ sku }) => [sku, 2]),
@@ -122,7 +122,7 @@ test('the checkout form keeps fields sent apart, sets the fee and leaves the ver
     .patch('/cart/checkout', { poNumber: ' PO-7 ', addressId: stranger.addressId })
     .expect(200);
   await buyer.patch('/cart/checkout', { deliveryOption: 'standard' }).expect(200);
-  const cart = await buyer.cart();
+  const cart = await buyer.getCart();
   assert.deepEqual(cart.checkout, {
     poNumber: 'PO-7',
     deliveryOption: 'standard',

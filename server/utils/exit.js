@@ -1,4 +1,4 @@
-const { Refusal } = require('./refusal');
+const { AppError } = require('./app-error');
 
 const UNREACHABLE = [
   'ECONNREFUSED',
@@ -11,7 +11,7 @@ const UNREACHABLE = [
 ];
 
 function explain(error) {
-  if (error instanceof Refusal) return error.message;
+  if (error instanceof AppError) return error.message;
   if (error.code === 'EADDRINUSE') return `Port ${error.port} is taken. Set PORT to a free one.`;
   if (UNREACHABLE.includes(error.code) || /^SASL|connection timeout/.test(error.message)) {
     return `Cannot reach PostgreSQL (${error.message || error.code}). Start it, or set DATABASE_URL to postgres://user:password@host:5432/database.`;

@@ -1,11 +1,11 @@
-module.exports = (program, withParts) => {
+module.exports = (program, withDependencies) => {
   program
     .command('migrate')
     .description('bring the database schema up to date')
     .action(
-      withParts(async (parts) => {
+      withDependencies(async (dependencies) => {
         const { migrate } = require('../../config/migrate');
-        const applied = await migrate(parts);
+        const applied = await migrate(dependencies);
         for (const name of applied) console.log(`Applied ${name}`);
         console.log('The schema is up to date.');
       }),

@@ -1,7 +1,7 @@
 const { once } = require('node:events');
 const { simpleParser } = require('mailparser');
 const { SMTPServer } = require('smtp-server');
-const { eventually } = require('./eventually');
+const { waitUntil } = require('./wait-until');
 
 /** A real SMTP server on loopback. `take(address)` waits for the next mail to that address. */
 async function startInbox(port = 0) {
@@ -21,7 +21,7 @@ async function startInbox(port = 0) {
   await once(smtp.listen(port, '127.0.0.1').unref(), 'listening');
 
   const take = (address, subject = /./) =>
-    eventually(() => {
+    waitUntil(() => {
       const index = messages.findIndex(
         (mail) => mail.to.text.includes(address) && subject.test(mail.subject),
       );

@@ -7,14 +7,14 @@ const os = require('node:os');
 const path = require('node:path');
 const { openDatabase } = require('../../config/database');
 const { migrate } = require('../../config/migrate');
-const { buildParts } = require('../../config/parts');
+const { createDependencies } = require('../../config/dependencies');
 const { ROOT, readSettings } = require('../../config/settings');
 const { serve } = require('../../serve');
 const { createDatabase } = require('./database');
 const { startInbox } = require('./inbox');
-const { apiClient, recordMakers } = require('./records');
+const { createApiClient, createRecordFactories } = require('./records');
 
-async function freePort() {
+async function findFreePort() {
   const probe = net.createServer().listen(0, '127.0.0.1');
   await once(probe, 'listening');
   const { port } = probe.address();
@@ -35,25 +35,25 @@ const runAdmin = (env, args, input = '') =>
     child.stdin.end(input);
   });
 
-/** The real server and its jobs, with a database, a folder and an SMTP server of their own. */
+/** The real server and its jobs, with a database, a temporary directory and an SMTP server of their own. */
 async function startKeyway(overrides = {}) {
-  const [database, inbox, folder] = await Promise.all([
+  const [database, inbox, tempDirectory] = await Promise.all([
     createDatabase(),
     startInbox(),
     fs.mkdtemp(path.join(os.tmpdir(), 'keyway-')),
   ]);
-  const logged = [];
+  const logLines = [];
   const log = {
-    info: (line) => logged.push(line),
+    info: (line) => logLines.push(line),
     error: (line) => {
-      logged.push(line);
+      logLines.push(line);
       console.error(line);
     },
   };
-  const bare = openDatabase({ databaseUrl: database.url }, log);
-  await migrate({ db: bare, log }).finally(bare.close);
+  const migrationDb = openDatabase({ databaseUrl: database.url }, log);
+  await migrate({ db: migrationDb, log }).finally(migrationDb.close);
 
-  const port = await freePort();
+  const port = await findFreePort();
   const url = `http://127.0.0.1:${port}`;
   const env = {
     DATABASE_URL: database.url,
@@ -62,32 +62,32 @@ async function startKeyway(overrides = {}) {
     PUBLIC_URL: url,
     SMTP_URL: inbox.url,
     MAIL_FROM: 'Keyway <orders@keyway.example>',
-    MEDIA_DIR: path.join(folder, 'media'),
-    VISION_MODEL_DIR: path.join(folder, 'no-model'),
+    MEDIA_DIR: path.join(tempDirectory, 'media'),
+    VISION_MODEL_DIR: path.join(tempDirectory, 'no-model'),
     ...overrides,
   };
-  const parts = await buildParts(readSettings(env), log);
-  const serving = await serve(parts);
+  const dependencies = await createDependencies(readSettings(env), log);
+  const server = await serve(dependencies);
 
   async function stop() {
-    await serving.stop();
+    await server.stop();
     log.error = log.info;
-    await Promise.all([inbox.stop(), database.drop(), fs.rm(folder, { recursive: true })]);
+    await Promise.all([inbox.stop(), database.drop(), fs.rm(tempDirectory, { recursive: true })]);
   }
 
   return {
-    ...recordMakers(parts, url),
+    ...createRecordFactories(dependencies, url),
     url,
     env,
-    parts,
-    db: parts.db,
+    dependencies,
+    db: dependencies.db,
     inbox,
-    folder,
-    logged,
+    tempDirectory,
+    logLines,
     stop,
-    nobody: apiClient(url),
-    admin: (args, input) => runAdmin(env, args, input),
+    anonymousClient: createApiClient(url),
+    runAdmin: (args, input) => runAdmin(env, args, input),
   };
 }
 
-module.exports = { freePort, runAdmin, startKeyway };
+module.exports = { findFreePort, runAdmin, startKeyway };

@@ -4,10 +4,10 @@ const supertest = require('supertest');
 const { gtinKey, partKey } = require('@keyway/rules/part-number');
 const { signAccessToken } = require('../../services/access-tokens');
 
-const unique = () => randomBytes(5).toString('hex');
+const createUniqueSuffix = () => randomBytes(5).toString('hex');
 
 /** `get(path)`, `post(path, body)` and so on, under /api. Each returns a supertest request. */
-function apiClient(url, token) {
+function createApiClient(url, token) {
   const call = (method) => (path, body) => {
     const request = supertest(url)[method](`/api${path}`);
     if (token) request.auth(token, { type: 'bearer' });
@@ -18,7 +18,7 @@ function apiClient(url, token) {
   );
 }
 
-function recordMakers({ db, settings }, url) {
+function createRecordFactories({ db, settings }, url) {
   /** An account with one next-day address, its default. */
   async function addAccount({
     companyName = 'Test Works',
@@ -43,7 +43,7 @@ function recordMakers({ db, settings }, url) {
     account,
     role = 'buyer',
     name = `Test ${role}`,
-    email = `${role}-${unique()}@example.com`,
+    email = `${role}-${createUniqueSuffix()}@example.com`,
   } = {}) {
     const home = account ?? (await addAccount());
     const { id } = await db.one(
@@ -52,7 +52,7 @@ function recordMakers({ db, settings }, url) {
     );
     const session = await db.one('INSERT INTO sessions (user_id) VALUES ($1) RETURNING id', [id]);
     const token = signAccessToken(settings, session.id);
-    const api = apiClient(url, token);
+    const api = createApiClient(url, token);
     const changeCart = async (...changes) => {
       const response = await api
         .put('/cart', { changes: changes.map((change) => ({ id: randomUUID(), ...change })) })
@@ -70,14 +70,14 @@ function recordMakers({ db, settings }, url) {
       token,
       changeCart,
       addToCart: (sku, qty = 1) => changeCart({ op: 'add', sku, qty }),
-      cart: async () => (await api.get('/cart').expect(200)).body.data,
+      getCart: async () => (await api.get('/cart').expect(200)).body.data,
     };
   }
 
   /** A product written straight to the tables. Search finds only what the importer brought in. */
   async function addProduct(fields = {}) {
     const product = {
-      sku: `T${unique().toUpperCase()}`,
+      sku: `T${createUniqueSuffix().toUpperCase()}`,
       name: 'Hex Head Cap Screw',
       listPrice: 1000,
       featuredDiscountPct: 0,
@@ -121,4 +121,4 @@ function recordMakers({ db, settings }, url) {
   return { addAccount, addUser, addProduct };
 }
 
-module.exports = { apiClient, recordMakers };
+module.exports = { createApiClient, createRecordFactories };
