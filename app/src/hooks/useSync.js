@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { refreshCart } from '../stores/cart';
 import { openQueue, sendQueue, stopRetrying, useQueue } from '../stores/queue';
 import { refreshProfile } from '../stores/session';
+import { runSyncTasks } from '../stores/syncTasks';
 import { openUserStores } from '../stores/userStore';
 import useOtherTabs from './useOtherTabs';
 
@@ -23,7 +24,7 @@ function keepInSync() {
   }
   function catchUp() {
     if (!isActive()) return;
-    sendQueue().then(poll);
+    sendQueue().then(() => Promise.all([poll(), runSyncTasks()]));
     refreshProfile().catch(() => {});
   }
 
