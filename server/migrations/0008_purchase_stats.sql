@@ -1,0 +1,33 @@
+-- One row for each SKU of each order that purchase_stats counts. A row is deleted when its order is
+-- cancelled or leaves the 12-month window.
+CREATE TABLE purchases (
+  account_id uuid NOT NULL,
+  sku text COLLATE "C" NOT NULL,
+  order_id uuid NOT NULL,
+  qty integer NOT NULL,
+  ordered_at timestamptz NOT NULL,
+  PRIMARY KEY (account_id, sku, order_id)
+);
+CREATE INDEX purchases_by_age ON purchases (account_id, ordered_at);
+
+-- The aggregate of purchases, stored so that the top 50 is an index scan for any order history.
+CREATE TABLE purchase_stats (
+  account_id uuid NOT NULL,
+  sku text COLLATE "C" NOT NULL,
+  order_count integer NOT NULL CHECK (order_count > 0),
+  first_ordered_at timestamptz NOT NULL,
+  last_ordered_at timestamptz NOT NULL,
+  last_qty integer NOT NULL,
+  PRIMARY KEY (account_id, sku)
+);
+CREATE INDEX purchase_stats_ranking
+  ON purchase_stats (account_id, order_count DESC, last_ordered_at DESC, sku);
+
+CREATE TABLE recent_views (
+  user_id uuid PRIMARY KEY REFERENCES users,
+  -- Distinct SKUs, most recently viewed first.
+  skus text[] NOT NULL
+) WITH (fillfactor = 70);
+
+CREATE INDEX orders_recently_placed_by_user ON orders (user_id, placed_at DESC)
+  WHERE status IN ('placed', 'shipped', 'delivered');
