@@ -1,0 +1,53 @@
+import useCameraAccess from '../hooks/useCameraAccess';
+import { UNBLOCK_INSTRUCTIONS, openCameraSettings } from '../services/cameraAccess';
+import Button from './Button';
+import EmptyState from './EmptyState';
+import Loading from './Loading';
+
+function describeAccess(access, purpose) {
+  if (access.status === 'unavailable') {
+    return {
+      icon: 'videocam-off-outline',
+      tone: 'quiet',
+      title: 'No camera available',
+      message: 'This device has no camera, or another app is using it.',
+      action: { title: 'Try again', variant: 'outline', onPress: access.retryDetection },
+    };
+  }
+  if (access.status === 'undetermined') {
+    return {
+      icon: 'camera-outline',
+      title: 'Use your camera',
+      message: `Keyway needs the camera to ${purpose}.`,
+      action: { title: 'Turn on camera', onPress: access.requestPermission },
+    };
+  }
+  return {
+    icon: 'camera-outline',
+    tone: 'warning',
+    title: 'Camera access is off',
+    message: `Keyway needs the camera to ${purpose}. ${UNBLOCK_INSTRUCTIONS}`,
+    action: openCameraSettings
+      ? { title: 'Open Settings', onPress: openCameraSettings }
+      : { title: 'Try again', onPress: access.requestPermission },
+  };
+}
+
+/**
+ * Renders `children({ onMountError })` once the camera may be used, and an explanation until then.
+ * Pass `onMountError` to the CameraView. `purpose` completes "Keyway needs the camera to …".
+ * `alternative` is a button for a way to continue without the camera.
+ */
+export default function CameraPermissionGate({ purpose, alternative, children }) {
+  const access = useCameraAccess();
+  if (access.status === 'loading') return <Loading />;
+  if (access.status === 'granted') return children({ onMountError: access.reportMountError });
+
+  const { action, ...explanation } = describeAccess(access, purpose);
+  return (
+    <EmptyState {...explanation}>
+      <Button {...action} />
+      {alternative}
+    </EmptyState>
+  );
+}

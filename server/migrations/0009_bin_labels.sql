@@ -1,0 +1,15 @@
+CREATE TABLE bin_labels (
+  account_id uuid NOT NULL REFERENCES accounts,
+  -- `code` without case, spaces or dashes, so that a typed code matches the printed one.
+  code_key text COLLATE "C" NOT NULL CHECK (code_key <> ''),
+  code text NOT NULL,
+  sku text COLLATE "C" NOT NULL REFERENCES products (sku),
+  default_qty integer NOT NULL CHECK (default_qty BETWEEN 1 AND 9999),
+  location text NOT NULL DEFAULT '',
+  updated_at timestamptz NOT NULL DEFAULT now(),
+  PRIMARY KEY (account_id, code_key)
+);
+CREATE INDEX bin_labels_sku ON bin_labels (account_id, sku);
+
+-- Generated codes are never reused, so the sticker of a deleted label cannot order another part.
+CREATE SEQUENCE bin_label_numbers START 10001;
