@@ -1,0 +1,125 @@
+const { stripVTControlCharacters } = require('node:util');
+const { CsvError } = require('csv-parse');
+const { invalid } = require('../app-error');
+const { isXlsx, readCsvRows, readSample, readXlsxRows } = require('./raw-rows');
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const MAX_HEADER_LINE = 30;
+const LINE_BREAK = /\r\n|\n|\r/g;
+const NEEDS_NORMALIZING = /[^ -~]|^ | $| {2}/;
+const REPLACEMENT_CHARACTER = '\ufffd';
+
+/** Headings compare by letters and digits only: "List Price" and "list_price" equal "listPrice". */
+const toHeadingKey = (heading) => heading.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
+
+/** Trims `text`, and replaces each run of whitespace or control characters with one space. */
+const normalizeCell = (text) =>
+  stripVTControlCharacters(text)
+    .replace(/[\u200b\ufeff]/g, '')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim()
+    .normalize();
+
+/** Normalizes `cells` in place. Returns the number of line breaks in them, and any `error`. */
+function normalizeRow(cells) {
+  let lineBreakCount = 0;
+  let error;
+  for (let index = 0; index < cells.length; index += 1) {
+    const cell = cells[index];
+    if (cell === '' || !NEEDS_NORMALIZING.test(cell)) continue;
+
+    const lineBreaks = cell.match(LINE_BREAK) ?? [];
+    lineBreakCount += lineBreaks.length;
+    if (lineBreaks.length > 0 && cell.startsWith('"')) {
+      error = `An unclosed quotation mark joins this line to the next ${lineBreaks.length}.`;
+    } else if (cell.includes(REPLACEMENT_CHARACTER)) {
+      error = 'The row has text that is not UTF-8. Save the file as "CSV UTF-8" or XLSX.';
+    }
+    cells[index] = normalizeCell(cell);
+  }
+  return { lineBreakCount, error };
+}
+
+/** Yields `{ line, cells, error }` for each non-empty row. XLSX sources have no `csvOptions`. */
+async function* readRows(source, csvOptions) {
+  const rawRows = csvOptions ? readCsvRows(source, csvOptions) : readXlsxRows(source);
+  let line = 1;
+  try {
+    for await (const cells of rawRows) {
+      const { lineBreakCount, error } = normalizeRow(cells);
+      if (cells.some(Boolean)) yield { line, cells, error };
+      line += csvOptions ? 1 + lineBreakCount : 1;
+    }
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    throw invalid('file', `A quotation mark in row ${error.records + 1} is never closed.`);
+  }
+}
+
+/**
+ * Consumes `rows` up to and including the header. If there is none, `isFound` is false and
+ * `headings` is the widest row, which is the most useful one to quote in an error message.
+ */
+async function findHeader(rows, isHeader) {
+  let widestCells = [];
+  for (;;) {
+    const { value: row, done } = await rows.next();
+    if (done || row.line > MAX_HEADER_LINE) return { isFound: false, headings: widestCells };
+    if (isHeader(row.cells)) return { isFound: true, headings: row.cells };
+    if (row.cells.filter(Boolean).length > widestCells.length) {
+      widestCells = row.cells.filter(Boolean);
+    }
+  }
+}
+
+/** Returns the delimiter that yields a header in `sample`, preferring the most columns. */
+async function detectDelimiter(sample, isHeader) {
+  const candidates = [];
+  for (const delimiter of DELIMITERS) {
+    const options = { delimiter, to: MAX_HEADER_LINE, skip_records_with_error: true };
+    const { isFound, headings } = await findHeader(readRows(sample, options), isHeader);
+    candidates.push({ delimiter, isFound, columnCount: headings.length });
+  }
+  candidates.sort((a, b) => b.isFound - a.isFound || b.columnCount - a.columnCount);
+  return candidates[0].delimiter;
+}
+
+/** A value beyond the last heading means that an unquoted delimiter has shifted the cells. */
+async function* flagShiftedRows(rows, columnCount) {
+  for await (const row of rows) {
+    if (row.cells.slice(columnCount).some(Boolean)) {
+      row.error ??=
+        'The row has more cells than the header. Put quotation marks around any value that contains the separator.';
+    }
+    yield row;
+  }
+}
+
+/**
+ * Opens a CSV or XLSX `source` (a file path or a Buffer) for streaming. The header is the first
+ * row for which `isHeader(cells)` is true; rows above it are skipped. If there is none, a 400
+ * AppError that starts with `missingHeaderMessage` is thrown.
+ *
+ * Returns `{ headings, delimiter, rows }`. `rows` is an async iterable of `{ line, cells, error }`,
+ * where `error` is set if the row's cells cannot be trusted.
+ */
+async function openTable(source, { isHeader, missingHeaderMessage }) {
+  const sample = await readSample(source);
+  const delimiter = isXlsx(sample) ? null : await detectDelimiter(sample, isHeader);
+  const rows = readRows(source, delimiter ? { delimiter } : null);
+
+  const { isFound, headings } = await findHeader(rows, isHeader);
+  if (!isFound) {
+    await rows.return();
+    if (headings.length === 0) throw invalid('file', 'The file is empty.');
+    const foundHeadings = headings.join(', ').slice(0, 300);
+    if (foundHeadings.includes(REPLACEMENT_CHARACTER)) {
+      throw invalid('file', 'The file is not readable. Save it as "CSV UTF-8" or XLSX.');
+    }
+    throw invalid('file', `${missingHeaderMessage} The file has: ${foundHeadings}.`);
+  }
+  const columnCount = headings.findLastIndex(Boolean) + 1;
+  return { headings, delimiter, rows: delimiter ? flagShiftedRows(rows, columnCount) : rows };
+}
+
+module.exports = { normalizeCell, openTable, toHeadingKey };

@@ -1,0 +1,61 @@
+// Reads the rows of a CSV or XLSX `source` (a file path or a Buffer) as arrays of strings.
+const fs = require('node:fs');
+const { Readable, pipeline } = require('node:stream');
+const { buffer: readStream } = require('node:stream/consumers');
+const { parse } = require('csv-parse');
+const { readSheet } = require('read-excel-file/node');
+const { invalid } = require('../app-error');
+
+const SAMPLE_BYTES = 64 * 1024;
+const MAX_RECORD_CHARS = 1_000_000;
+const ZIP_SIGNATURE = Buffer.from('PK\x03\x04', 'latin1');
+
+/** Returns the first `SAMPLE_BYTES` of `source`. */
+async function readSample(source) {
+  if (Buffer.isBuffer(source)) return source.subarray(0, SAMPLE_BYTES);
+  try {
+    return await readStream(fs.createReadStream(source, { end: SAMPLE_BYTES - 1 }));
+  } catch (error) {
+    throw invalid('file', `Cannot read the file ${source} (${error.code}).`);
+  }
+}
+
+const isXlsx = (sample) => sample.subarray(0, ZIP_SIGNATURE.length).equals(ZIP_SIGNATURE);
+
+function formatXlsxCell(value) {
+  if (value === null) return '';
+  if (value instanceof Date) return value.toISOString().slice(0, 10);
+  // Spreadsheets display 15 significant digits; further digits are floating-point error.
+  if (typeof value === 'number') return String(Number(value.toPrecision(15)));
+  return String(value);
+}
+
+/** Yields the rows of the first worksheet. The whole workbook is loaded into memory. */
+async function* readXlsxRows(source) {
+  let rows;
+  try {
+    rows = await readSheet(source);
+  } catch {
+    throw invalid('file', 'The file is not a readable XLSX workbook. Save it as XLSX or CSV.');
+  }
+  for (const row of rows) yield row.map(formatXlsxCell);
+}
+
+/** Returns a stream of rows. Empty lines are kept, so that the caller can count line numbers. */
+function readCsvRows(source, options) {
+  const input = Buffer.isBuffer(source) ? Readable.from([source]) : fs.createReadStream(source);
+  const parser = parse({
+    bom: true,
+    ltrim: true,
+    record_delimiter: ['\r\n', '\n', '\r'],
+    relax_column_count: true,
+    // Inch marks, as in 3/8", appear in unquoted cells.
+    relax_quotes: true,
+    max_record_size: MAX_RECORD_CHARS,
+    ...options,
+  });
+  // `pipeline` destroys `parser` with any error, which the caller receives while iterating.
+  return pipeline(input, parser, () => {});
+}
+
+module.exports = { readSample, isXlsx, readXlsxRows, readCsvRows };
