@@ -1,0 +1,30 @@
+// Mocks of the native modules that every test needs.
+import { configure } from '@testing-library/react-native';
+import 'react-native-gesture-handler/jestSetup';
+
+process.env.EXPO_PUBLIC_API_URL = 'http://keyway.test';
+configure({ asyncUtilTimeout: 15_000 });
+
+const mockKeychain = new Map();
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+jest.mock('expo-linking', () => ({
+  createURL: (path) => `keyway:/${path}`,
+  openSettings: jest.fn(async () => {}),
+  openURL: jest.fn(async () => true),
+}));
+jest.mock('expo-secure-store', () => ({
+  getItemAsync: async (key) => mockKeychain.get(key) ?? null,
+  setItemAsync: async (key, value) => mockKeychain.set(key, value),
+  deleteItemAsync: async (key) => mockKeychain.delete(key),
+}));
