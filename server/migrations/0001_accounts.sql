@@ -23,6 +23,7 @@ CREATE TABLE addresses (
 CREATE INDEX addresses_account ON addresses (account_id, created_at);
 
 ALTER TABLE accounts ADD FOREIGN KEY (default_address_id) REFERENCES addresses ON DELETE SET NULL;
+CREATE INDEX accounts_default_address ON accounts (default_address_id);
 
 CREATE FUNCTION raise_account_revision() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
@@ -43,19 +44,50 @@ CREATE TABLE users (
   notify_orders boolean NOT NULL DEFAULT true,
   default_scan_mode text NOT NULL DEFAULT 'bin' CHECK (default_scan_mode IN ('bin', 'catalog')),
   default_address_id uuid REFERENCES addresses ON DELETE SET NULL,
+  -- True until the invitation is accepted. An invited user cannot sign in.
+  is_invited boolean NOT NULL DEFAULT false,
   -- A removed member's row stays, because orders and quotes name it.
   removed_at timestamptz,
   created_at timestamptz NOT NULL DEFAULT now()
 );
-CREATE UNIQUE INDEX users_email ON users (lower(email)) WHERE removed_at IS NULL;
+-- Invitations are exempt from global uniqueness, so inviting an email neither reserves it nor
+-- reveals that another account uses it.
+CREATE UNIQUE INDEX users_email ON users (lower(email)) WHERE removed_at IS NULL AND NOT is_invited;
+CREATE UNIQUE INDEX users_email_account ON users (lower(email), account_id) WHERE removed_at IS NULL;
 CREATE INDEX users_account ON users (account_id);
+CREATE INDEX users_default_address ON users (default_address_id) WHERE default_address_id IS NOT NULL;
 
 CREATE TABLE sessions (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   user_id uuid NOT NULL REFERENCES users,
+  refreshed_at timestamptz NOT NULL DEFAULT now(),
   created_at timestamptz NOT NULL DEFAULT now()
 );
 CREATE INDEX sessions_user ON sessions (user_id);
+
+CREATE TABLE refresh_tokens (
+  token_hash bytea PRIMARY KEY,
+  session_id uuid NOT NULL REFERENCES sessions ON DELETE CASCADE,
+  -- One more than the generation of the token that was exchanged for this one.
+  generation integer NOT NULL,
+  superseded_at timestamptz
+);
+CREATE INDEX refresh_tokens_session ON refresh_tokens (session_id, superseded_at);
+
+CREATE TABLE sign_in_codes (
+  user_id uuid NOT NULL REFERENCES users,
+  code_hash bytea NOT NULL,
+  purpose text NOT NULL CHECK (purpose IN ('magic_link', 'password_reset', 'invitation')),
+  expires_at timestamptz NOT NULL,
+  PRIMARY KEY (user_id, code_hash)
+);
+
+-- The layout that rate-limiter-flexible requires. `expire` is in milliseconds since the epoch.
+CREATE TABLE rate_limits (
+  key varchar(255) PRIMARY KEY,
+  points integer NOT NULL DEFAULT 0,
+  expire bigint
+);
 
 -- Written on every request. Unlogged, so that no request waits for the disk on its account.
 CREATE UNLOGGED TABLE request_counts (
