@@ -4,6 +4,7 @@ const { AppError, notFound } = require('../../server/utils/app-error');
 const { loadModules } = require('../../server/utils/load-modules');
 const { createState, getAccessToken } = require('./state');
 
+const ROUTE_MODULES = loadModules(path.join(__dirname, 'routes'));
 const PUBLIC_ROUTE_PATTERN = /^\w+ \/(auth|health|support)/;
 
 /** `handlers` maps 'METHOD /path/:param' to `({ state, user, headers, params, query, body }) => data`. */
@@ -48,9 +49,7 @@ function handleRequest({ state, routes }, url, { method = 'GET', headers = {}, b
  */
 function createApiStandIn() {
   const state = createState();
-  const routes = loadModules(path.join(__dirname, 'routes')).flatMap(([, handlers]) =>
-    compileRoutes(handlers),
-  );
+  const routes = ROUTE_MODULES.flatMap(([, handlers]) => compileRoutes(handlers));
 
   function addRoutes(handlers) {
     routes.unshift(...compileRoutes(handlers));
