@@ -8,6 +8,7 @@ import photo from './areas/photo';
 import purchasing from './areas/purchasing';
 import quotes from './areas/quotes';
 import scan from './areas/scan';
+import spend from './areas/spend';
 
 /**
  * Every signed-in screen by name, as `{ component, path, tab? }`. Params that the path does not name
@@ -24,4 +25,5 @@ export const SCREENS = {
   ...quotes,
   ...account,
   ...purchasing,
+  ...spend,
 };

@@ -1,0 +1,5 @@
+import SpendScreen from '../../screens/spend/SpendScreen';
+
+export default {
+  Spend: { component: SpendScreen, path: 'spend', tab: 'Account' },
+};
