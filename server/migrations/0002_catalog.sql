@@ -1,7 +1,9 @@
 -- One row. Its version rises with every import, which tells each server process and each cart poll.
 CREATE TABLE catalog_state (
   only_row boolean PRIMARY KEY DEFAULT true CHECK (only_row),
-  version integer NOT NULL DEFAULT 0
+  version integer NOT NULL DEFAULT 0,
+  -- Every spec name in catalog file column order. jsonb does not preserve the order of keys.
+  spec_names text[] NOT NULL DEFAULT '{}'
 );
 INSERT INTO catalog_state DEFAULT VALUES;
 
@@ -52,6 +54,14 @@ CREATE TABLE stock (
   product_id integer PRIMARY KEY,
   qty integer NOT NULL CHECK (qty >= 0)
 ) WITH (fillfactor = 85);
+
+-- Stock changes that an import has committed. They are moved into `stock` in short transactions,
+-- so that no stock row is locked for the duration of an import.
+CREATE TABLE pending_stock_changes (
+  id bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY,
+  product_id integer NOT NULL,
+  delta integer NOT NULL
+);
 
 CREATE TABLE own_part_numbers (
   account_id uuid NOT NULL REFERENCES accounts,

@@ -1,7 +1,7 @@
 const { stripVTControlCharacters } = require('node:util');
 const { CsvError } = require('csv-parse');
 const { invalid } = require('../app-error');
-const { isXlsx, readCsvRows, readSample, readXlsxRows } = require('./raw-rows');
+const { getEncoding, isXlsx, readCsvRows, readSample, readXlsxRows } = require('./raw-rows');
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_HEADER_LINE = 30;
@@ -73,10 +73,10 @@ async function findHeader(rows, isHeader) {
 }
 
 /** Returns the delimiter that yields a header in `sample`, preferring the most columns. */
-async function detectDelimiter(sample, isHeader) {
+async function detectDelimiter(sample, encoding, isHeader) {
   const candidates = [];
   for (const delimiter of DELIMITERS) {
-    const options = { delimiter, to: MAX_HEADER_LINE, skip_records_with_error: true };
+    const options = { delimiter, encoding, to: MAX_HEADER_LINE, skip_records_with_error: true };
     const { isFound, headings } = await findHeader(readRows(sample, options), isHeader);
     candidates.push({ delimiter, isFound, columnCount: headings.length });
   }
@@ -105,8 +105,9 @@ async function* flagShiftedRows(rows, columnCount) {
  */
 async function openTable(source, { isHeader, missingHeaderMessage }) {
   const sample = await readSample(source);
-  const delimiter = isXlsx(sample) ? null : await detectDelimiter(sample, isHeader);
-  const rows = readRows(source, delimiter ? { delimiter } : null);
+  const encoding = getEncoding(sample);
+  const delimiter = isXlsx(sample) ? null : await detectDelimiter(sample, encoding, isHeader);
+  const rows = readRows(source, delimiter ? { delimiter, encoding } : null);
 
   const { isFound, headings } = await findHeader(rows, isHeader);
   if (!isFound) {

@@ -22,6 +22,9 @@ async function readSample(source) {
 
 const isXlsx = (sample) => sample.subarray(0, ZIP_SIGNATURE.length).equals(ZIP_SIGNATURE);
 
+/** Excel's "Unicode Text" format is UTF-16 with a byte order mark. */
+const getEncoding = (sample) => (sample[0] === 0xff && sample[1] === 0xfe ? 'utf16le' : 'utf8');
+
 function formatXlsxCell(value) {
   if (value === null) return '';
   if (value instanceof Date) return value.toISOString().slice(0, 10);
@@ -42,8 +45,10 @@ async function* readXlsxRows(source) {
 }
 
 /** Returns a stream of rows. Empty lines are kept, so that the caller can count line numbers. */
-function readCsvRows(source, options) {
-  const input = Buffer.isBuffer(source) ? Readable.from([source]) : fs.createReadStream(source);
+function readCsvRows(source, { encoding, ...options }) {
+  const input = Buffer.isBuffer(source)
+    ? Readable.from([source.toString(encoding)])
+    : fs.createReadStream(source, encoding);
   const parser = parse({
     bom: true,
     ltrim: true,
@@ -58,4 +63,4 @@ function readCsvRows(source, options) {
   return pipeline(input, parser, () => {});
 }
 
-module.exports = { readSample, isXlsx, readXlsxRows, readCsvRows };
+module.exports = { readSample, isXlsx, getEncoding, readXlsxRows, readCsvRows };

@@ -1,0 +1,104 @@
+// Writes the valid rows of `staged_products` to `products`.
+const { UNCATEGORIZED_PATH_SQL } = require('./write-categories');
+
+// For each column of `products`: its SQL value when the cell is blank. With `keepIfBlank`, that
+// value applies to new products only, and a blank cell leaves an existing product's value as it is.
+const PRODUCT_COLUMNS = {
+  name: { blankValue: 'NULL', keepIfBlank: true },
+  list_price_cents: { blankValue: 'NULL', keepIfBlank: true },
+  uom: { blankValue: "'each'", keepIfBlank: true },
+  pack_qty: { blankValue: '1', keepIfBlank: true },
+  mfr_name: { blankValue: 'NULL' },
+  mfr_part_no: { blankValue: 'NULL' },
+  mfr_part_key: { blankValue: 'NULL' },
+  gtin: { blankValue: 'NULL' },
+  featured_discount_pct: { blankValue: '0' },
+  image_keys: { blankValue: "'{}'" },
+  is_repair_part: { blankValue: 'false' },
+  compatible_models: { blankValue: "'{}'" },
+  discontinued: { blankValue: 'false' },
+  replacement_sku: { blankValue: 'NULL' },
+};
+
+/** Returns a Map from each `products` column that the file supplies to its new value in SQL. */
+function buildAssignments(tx, columns) {
+  const suppliedColumns = new Set(columns.map(({ column }) => column));
+  if (suppliedColumns.has('mfr_part_no')) suppliedColumns.add('mfr_part_key');
+
+  const assignments = new Map();
+  for (const [column, { blankValue, keepIfBlank }] of Object.entries(PRODUCT_COLUMNS)) {
+    if (!suppliedColumns.has(column)) continue;
+    assignments.set(column, `coalesce(s.${column}, ${keepIfBlank ? `p.${column}` : blankValue})`);
+  }
+  if (suppliedColumns.has('category_path')) {
+    assignments.set('category_id', 'coalesce(c.id, p.category_id)');
+  }
+  const specNames = columns
+    .filter(({ specName }) => specName)
+    .map(({ specName }) => tx.client.escapeLiteral(specName));
+  if (specNames.length > 0) {
+    assignments.set('specs', `(p.specs - ARRAY[${specNames}]) || coalesce(s.specs, '{}')`);
+  }
+  return assignments;
+}
+
+/**
+ * Updates the existing products whose values differ. `sku` is never assigned: that would take a row
+ * lock that conflicts with the foreign key checks of carts, lists and quotes.
+ */
+async function updateProducts(tx, columns) {
+  const assignments = buildAssignments(tx, columns);
+  if (assignments.size === 0) return 0;
+
+  const columnNames = [...assignments.keys()];
+  const oldValues = `ROW(${columnNames.map((column) => `p.${column}`)})`;
+  const newValues = `ROW(${[...assignments.values()]})`;
+  return tx.run(
+    `WITH updated AS (
+       UPDATE products p SET (${columnNames}) = ${newValues}
+       FROM staged_products s LEFT JOIN categories c ON c.path = s.category_path
+       WHERE p.sku = s.sku AND s.error IS NULL AND ${oldValues} IS DISTINCT FROM ${newValues}
+       RETURNING p.id
+     )
+     INSERT INTO changed_products SELECT id, false FROM updated`,
+  );
+}
+
+/** Inserts the new products, with ids in file order. */
+function insertProducts(tx) {
+  const values = Object.entries(PRODUCT_COLUMNS).map(
+    ([column, { blankValue }]) => `coalesce(s.${column}, d.${column}, ${blankValue})`,
+  );
+  return tx.run(
+    `WITH inserted AS (
+       INSERT INTO products (sku, sku_key, category_id, specs, ${Object.keys(PRODUCT_COLUMNS)})
+       SELECT s.sku, s.sku_key, c.id, coalesce(d.specs || s.specs, s.specs, d.specs, '{}'), ${values}
+       FROM staged_products s
+       CROSS JOIN staged_defaults d
+       JOIN categories c ON c.path = coalesce(s.category_path, d.category_path, ${UNCATEGORIZED_PATH_SQL})
+       WHERE s.error IS NULL AND NOT EXISTS (SELECT FROM products p WHERE p.sku = s.sku)
+       ORDER BY s.line
+       RETURNING id
+     )
+     INSERT INTO changed_products SELECT id, true FROM inserted`,
+  );
+}
+
+/** Also creates the temporary table `changed_products`, from which the search index is updated. */
+async function writeProducts(tx, columns) {
+  await tx.run('CREATE TEMP TABLE changed_products (id integer, is_new boolean) ON COMMIT DROP');
+  const updatedCount = await updateProducts(tx, columns);
+  const newCount = await insertProducts(tx);
+  await tx.run('ANALYZE changed_products');
+  return { newCount, updatedCount };
+}
+
+async function countNewProducts(tx) {
+  const { count } = await tx.one(
+    `SELECT count(*) FROM staged_products s
+     WHERE s.error IS NULL AND NOT EXISTS (SELECT FROM products p WHERE p.sku = s.sku)`,
+  );
+  return count;
+}
+
+module.exports = { writeProducts, countNewProducts };
