@@ -42,8 +42,9 @@ CREATE TABLE products (
   discontinued boolean NOT NULL DEFAULT false,
   replacement_sku text COLLATE "C"
 );
-CREATE INDEX products_by_sku_key ON products (sku_key);
-CREATE INDEX products_by_mfr_part_key ON products (mfr_part_key) WHERE mfr_part_key IS NOT NULL;
+CREATE INDEX products_by_sku_key ON products (sku_key) INCLUDE (id, discontinued);
+CREATE INDEX products_by_mfr_part_key ON products (mfr_part_key) INCLUDE (id, discontinued)
+  WHERE mfr_part_key IS NOT NULL;
 CREATE INDEX products_gtin ON products (gtin) WHERE gtin IS NOT NULL;
 CREATE INDEX products_category ON products (category_id, id);
 CREATE INDEX products_featured ON products (category_id, featured_discount_pct DESC, id)

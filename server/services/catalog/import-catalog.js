@@ -17,7 +17,7 @@ const { countNewProducts, writeProducts } = require('./import/write-products');
 const stock = require('./import/write-stock');
 
 const CATEGORY_SUMMARY_FIELDS = ['categoryPath', 'discontinued', 'imageUrls'];
-const ANALYZE_THRESHOLD_ROWS = 1000;
+const LARGE_IMPORT_ROWS = 1000;
 
 const hasField = (columns, fieldName) => columns.some(({ name }) => name === fieldName);
 
@@ -45,7 +45,7 @@ async function writeCatalog(tx, { columns, spellings, onProgress }) {
   onProgress({ phase: 'writing' });
   await insertCategories(tx);
   const { newCount, updatedCount } = await writeProducts(tx, columns);
-  if (newCount >= ANALYZE_THRESHOLD_ROWS) {
+  if (newCount >= LARGE_IMPORT_ROWS) {
     await tx.run(
       'ANALYZE products (id, sku, sku_key, mfr_part_key, gtin, category_id), categories',
     );
@@ -66,10 +66,15 @@ async function writeCatalog(tx, { columns, spellings, onProgress }) {
   return newCount;
 }
 
+/** Index-only scans need a current visibility map, and the planner needs current statistics. */
+async function vacuumCatalog(db) {
+  await db.run('VACUUM (ANALYZE, SKIP_LOCKED, TRUNCATE false) products, stock');
+}
+
 async function importTable(tx, table, options) {
   const { mapping, defaults, isDryRun, storeImage, onProgress, onSkippedRow } = options;
   await tx.run("SET LOCAL statement_timeout = 0; SET LOCAL work_mem = '64MB'");
-  await tx.run("SELECT pg_advisory_xact_lock(hashtext('import-catalog'))");
+  await tx.run("SELECT pg_advisory_xact_lock(hashtext('keyway catalog import'))");
 
   const spellings = await loadSpellings(tx);
   const columns = resolveColumns(table.headings, mapping).map((column) =>
@@ -124,7 +129,10 @@ async function importCatalog(
 
   const options = { mapping, defaults, isDryRun, storeImage, onProgress, onSkippedRow };
   const summary = await db.transaction((tx) => importTable(tx, table, options));
-  if (!isDryRun) await stock.applyStockChanges(db);
+  if (isDryRun) return summary;
+
+  await stock.applyStockChanges(db);
+  if (summary.importedCount >= LARGE_IMPORT_ROWS) await vacuumCatalog(db);
   return summary;
 }
 
