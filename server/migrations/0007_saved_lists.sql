@@ -5,12 +5,10 @@ CREATE TABLE saved_lists (
   owner_id uuid NOT NULL REFERENCES users,
   name text NOT NULL CHECK (name <> ''),
   shared boolean NOT NULL DEFAULT false,
-  -- Incremented on every change to the list or its items. Devices compare it with their cache.
-  revision integer NOT NULL DEFAULT 1,
   updated_at timestamptz NOT NULL DEFAULT now()
 );
 CREATE INDEX saved_lists_owner ON saved_lists (owner_id);
-CREATE INDEX saved_lists_shared ON saved_lists (account_id) WHERE shared;
+CREATE INDEX saved_lists_account ON saved_lists (account_id, id);
 
 CREATE TABLE saved_list_items (
   list_id uuid NOT NULL REFERENCES saved_lists ON DELETE CASCADE,
