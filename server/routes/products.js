@@ -1,0 +1,26 @@
+const express = require('express');
+const { text } = require('@keyway/rules/fields');
+const { MAX_SKU_CHARS } = require('@keyway/rules/limits');
+const { getProduct } = require('../services/catalog/products');
+const { notFound } = require('../utils/app-error');
+const { reply } = require('../utils/reply');
+
+const getSkuError = text('SKU', { max: MAX_SKU_CHARS });
+
+function validateSkuParam(req, res, next, sku) {
+  if (getSkuError(sku)) throw notFound('That product');
+  next();
+}
+
+module.exports = function createProductRouter(dependencies) {
+  const router = express.Router();
+  router.param('sku', validateSkuParam);
+
+  router.get('/:sku', async (req, res) => {
+    const product = await getProduct(dependencies, req.user, req.params.sku);
+    dependencies.views.recordView(req.user.id, product.sku);
+    reply(res, product);
+  });
+
+  return router;
+};
