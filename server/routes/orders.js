@@ -9,6 +9,7 @@ const { renderOrderPdf } = require('../services/orders/pdf');
 const { getOrder, listOrders } = require('../services/orders/queries');
 const { cursorField } = require('../utils/number-paging');
 const { reply } = require('../utils/reply');
+const createExportRouter = require('./orders/export');
 
 const listQuery = {
   q: text('Search', { max: MAX_SEARCH_CHARS, optional: true }),
@@ -18,6 +19,7 @@ const listQuery = {
 module.exports = function createOrdersRouter(dependencies) {
   const { db, settings } = dependencies;
   const router = express.Router();
+  router.use(createExportRouter(dependencies));
   router.param('id', recordId('That order'));
 
   router.post('/', validate(inBody(orderForm)), requireIdempotencyKey, async (req, res) => {
