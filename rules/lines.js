@@ -35,4 +35,8 @@ function applyLineChange(lines, change, product) {
   return { lines: updatedLines, outcome: applied({ sku, qty, notice }) };
 }
 
-module.exports = { LINE_OPS, TOO_MANY_LINES_MESSAGE, applyLineChange };
+/** The cost of `lines` in cents at today's prices. */
+const calculateCatalogTotal = (lines) =>
+  lines.reduce((totalCents, { qty, product }) => totalCents + qty * product.priceCents, 0);
+
+module.exports = { LINE_OPS, TOO_MANY_LINES_MESSAGE, applyLineChange, calculateCatalogTotal };

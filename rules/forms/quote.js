@@ -1,5 +1,7 @@
 const { text } = require('../fields');
 
-const quoteForm = { note: text('Note', { max: 2000, optional: true }) };
+const MAX_QUOTE_NOTE_CHARS = 2000;
 
-module.exports = { quoteForm };
+const quoteForm = { note: text('Note', { max: MAX_QUOTE_NOTE_CHARS, optional: true }) };
+
+module.exports = { MAX_QUOTE_NOTE_CHARS, quoteForm };

@@ -1,1 +1,7 @@
-export default {};
+import QuoteScreen from '../../screens/quotes/QuoteScreen';
+import QuotesScreen from '../../screens/quotes/QuotesScreen';
+
+export default {
+  Quotes: { component: QuotesScreen, path: 'quotes' },
+  Quote: { component: QuoteScreen, path: 'quotes/:id' },
+};

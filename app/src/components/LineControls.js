@@ -1,0 +1,54 @@
+import { StyleSheet } from 'react-native';
+import { formatCount, formatMoney } from '@keyway/rules/format';
+import IconButton from './IconButton';
+import Row from './Row';
+import Stepper from './Stepper';
+import Text from './Text';
+
+export const LINE_COLUMNS = [
+  { title: 'Quantity', width: 198 },
+  { title: 'Total', width: 104, right: true },
+];
+
+/** The `controls` of a ProductRow in a list or quote: quantity, remove button and line total. */
+export default function LineControls({
+  product,
+  qty,
+  unitPriceCents,
+  isEditable,
+  onChangeQty,
+  onRemove,
+}) {
+  return (
+    <>
+      <Row gap="xs" spread style={styles.quantity}>
+        {isEditable && !product.discontinued ? (
+          <Stepper
+            name={product.name}
+            value={qty}
+            packQty={product.packQty}
+            onChange={onChangeQty}
+          />
+        ) : (
+          <Text strong>Qty {formatCount(qty)}</Text>
+        )}
+        {isEditable && (
+          <IconButton
+            icon="trash-outline"
+            color="quiet"
+            label={`Remove ${product.name}`}
+            onPress={onRemove}
+          />
+        )}
+      </Row>
+      <Text variant="heading" color={product.discontinued ? 'quiet' : 'text'} style={styles.total}>
+        {formatMoney(qty * unitPriceCents)}
+      </Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  quantity: { width: LINE_COLUMNS[0].width },
+  total: { minWidth: LINE_COLUMNS[1].width, textAlign: 'right' },
+});

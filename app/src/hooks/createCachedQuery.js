@@ -1,0 +1,36 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { api } from '../services/api';
+import { queryClient } from '../services/queryClient';
+import { currentUserId } from '../stores/session';
+import { registerSyncTask } from '../stores/syncTasks';
+import { createUserStore } from '../stores/userStore';
+import { apiQuery } from './useApiQuery';
+
+/**
+ * Returns a hook like `useApiQuery(path)` whose last response is kept on the device under
+ * `storeName`, and is its `data` until a newer one arrives. For small responses only.
+ */
+export default function createCachedQuery(storeName, path) {
+  const useCache = createUserStore(storeName, { data: undefined });
+
+  async function fetchAndCache() {
+    const userId = currentUserId();
+    const data = await api.get(path);
+    // A failed write only leaves the previous response in the cache.
+    if (userId === currentUserId()) useCache.setState({ data }).catch(() => {});
+    return data;
+  }
+
+  const queryOptions = { queryKey: apiQuery(path).queryKey, queryFn: fetchAndCache };
+  registerSyncTask(() => queryClient.fetchQuery(queryOptions));
+
+  return function useCachedQuery(options) {
+    const { data, error, isFetching, refetch } = useQuery({
+      ...queryOptions,
+      subscribed: useIsFocused(),
+      ...options,
+    });
+    return { data: data ?? useCache.getState().data, error, isFetching, refetch };
+  };
+}

@@ -1,0 +1,92 @@
+import { keepPreviousData } from '@tanstack/react-query';
+import { formatCount } from '@keyway/rules/format';
+import { QUOTE_STATUSES } from '@keyway/rules/quotes';
+import Button from '../../components/Button';
+import Chip from '../../components/Chip';
+import ChipBar from '../../components/ChipBar';
+import EmptyState from '../../components/EmptyState';
+import ListScreen from '../../components/ListScreen';
+import useAction from '../../hooks/useAction';
+import useGo from '../../hooks/useGo';
+import useOnline from '../../hooks/useOnline';
+import usePagedQuery from '../../hooks/usePagedQuery';
+import { api } from '../../services/api';
+import { QUOTE_DEPENDENT_PATHS, cacheQuote } from './quoteRequests';
+import QuoteRow from './QuoteRow';
+import { QUOTE_POLL_INTERVAL_MS, STATUS_STYLES } from './quoteStatus';
+
+function formatChipTitle(status, quoteCount) {
+  const { title } = STATUS_STYLES[status];
+  return quoteCount > 0 ? `${title} · ${formatCount(quoteCount)}` : title;
+}
+
+function StatusFilter({ selectedStatus, counts, onChange }) {
+  return (
+    <ChipBar>
+      <Chip title="All" selected={!selectedStatus} onPress={() => onChange(undefined)} />
+      {QUOTE_STATUSES.map((status) => (
+        <Chip
+          key={status}
+          title={formatChipTitle(status, counts?.[status])}
+          selected={status === selectedStatus}
+          onPress={() => onChange(status)}
+        />
+      ))}
+    </ChipBar>
+  );
+}
+
+export default function QuotesScreen({ navigation, route }) {
+  const go = useGo();
+  const isOnline = useOnline();
+  const status = QUOTE_STATUSES.find((candidate) => candidate === route.params?.status);
+  const query = usePagedQuery(
+    '/quotes',
+    { status },
+    {
+      refetchInterval: QUOTE_POLL_INTERVAL_MS,
+      // Offline, the previous filter's rows would stay under the new filter's chip.
+      placeholderData: isOnline ? keepPreviousData : undefined,
+    },
+  );
+  const createAction = useAction(() => api.post('/quotes', {}), {
+    refreshes: QUOTE_DEPENDENT_PATHS,
+    onSuccess: (quote) => {
+      cacheQuote(quote);
+      go('Quote', { id: quote.id });
+    },
+  });
+  const createButtonProps = {
+    icon: 'add',
+    disabled: !isOnline,
+    loading: createAction.isPending,
+    onPress: () => createAction.mutate(),
+  };
+
+  return (
+    <ListScreen
+      title="Quotes"
+      actions={<Button title="New quote" variant="tinted" {...createButtonProps} />}
+      top={
+        <StatusFilter
+          selectedStatus={status}
+          counts={query.data?.counts}
+          onChange={(newStatus) => navigation.setParams({ status: newStatus })}
+        />
+      }
+      query={query}
+      renderItem={(quote) => (
+        <QuoteRow quote={quote} onPress={() => go('Quote', { id: quote.id })} />
+      )}
+      empty={
+        <EmptyState
+          icon="document-text-outline"
+          title={status ? `No ${status} quotes` : 'No quotes yet'}
+          message="Ask our sales desk to price a large order. Start here, or from a product, a list or your cart."
+        >
+          <Button title="Start a quote" {...createButtonProps} />
+        </EmptyState>
+      }
+    />
+  );
+}

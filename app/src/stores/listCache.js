@@ -1,0 +1,100 @@
+// The server's lists as last received, kept on the device for an offline start. Items and products
+// are stored as arrays and each product once, because Android cannot read a value over 2 MB.
+import { createUserStore } from './userStore';
+
+const MAX_LISTS_CHARS = 400_000;
+const MAX_PRODUCTS_CHARS = 600_000;
+
+/** The order of a stored product's values. Changing it needs a new store `version`. */
+const PRODUCT_FIELDS = [
+  'sku',
+  'name',
+  'mfrName',
+  'ownPartNo',
+  'listPrice',
+  'featuredDiscountPct',
+  'priceCents',
+  'uom',
+  'packQty',
+  'stockQty',
+  'thumbnailUrl',
+  'discontinued',
+];
+
+const packProduct = (product) => PRODUCT_FIELDS.map((field) => product[field]);
+
+const unpackProduct = (values) =>
+  Object.fromEntries(PRODUCT_FIELDS.map((field, index) => [field, values[index]]));
+
+const packList = (list) => ({ ...list, items: list.items.map(({ sku, qty }) => [sku, qty]) });
+
+const unpackList = (list) => ({ ...list, items: list.items.map(([sku, qty]) => ({ sku, qty })) });
+
+/** The longest prefix of `rows` whose JSON fits in `maxChars`. */
+function truncateToSize(rows, maxChars) {
+  let charCount = 0;
+  for (const [index, row] of rows.entries()) {
+    charCount += JSON.stringify(row).length + 1;
+    if (charCount > maxChars) return rows.slice(0, index);
+  }
+  return rows;
+}
+
+/**
+ * `lists` are sorted by most recent update, so the size limit drops the oldest. `includedChangeIds`
+ * are queued changes that `lists` already reflect, in case the app stopped before dequeuing them.
+ */
+export const useListCache = createUserStore(
+  'lists',
+  { isLoaded: false, lists: [], includedChangeIds: [] },
+  {
+    partialize: (state) => ({
+      ...state,
+      lists: truncateToSize(state.lists.map(packList), MAX_LISTS_CHARS),
+    }),
+    merge: (stored) => ({
+      isLoaded: stored?.isLoaded ?? false,
+      lists: stored?.lists.map(unpackList) ?? [],
+      includedChangeIds: stored?.includedChangeIds ?? [],
+    }),
+  },
+);
+
+export const useProductCache = createUserStore(
+  'list-products',
+  { productsBySku: new Map() },
+  {
+    partialize: ({ productsBySku }) => ({
+      products: truncateToSize([...productsBySku.values()].map(packProduct), MAX_PRODUCTS_CHARS),
+    }),
+    merge: (stored) => {
+      const products = stored?.products.map(unpackProduct) ?? [];
+      return { productsBySku: new Map(products.map((product) => [product.sku, product])) };
+    },
+  },
+);
+
+/** Caches the products of `receivedLists`, and evicts those that `lists` do not contain. */
+function cacheProducts(lists, receivedLists) {
+  const knownProducts = new Map(useProductCache.getState().productsBySku);
+  for (const { sku, product } of receivedLists.flatMap(({ items }) => items)) {
+    knownProducts.set(sku, product);
+  }
+  const productsBySku = new Map();
+  for (const { sku } of lists.flatMap(({ items }) => items)) {
+    if (knownProducts.has(sku)) productsBySku.set(sku, knownProducts.get(sku));
+  }
+  return useProductCache.setState({ productsBySku });
+}
+
+/**
+ * Replaces the cached `lists`. `receivedLists` are those whose items carry a fresh `product`.
+ * Never rejects: a full device must not stop the queue from draining.
+ */
+export async function saveListCache({ lists, receivedLists = [], ...otherState }) {
+  const sortedLists = [...lists].sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));
+  await Promise.allSettled([
+    cacheProducts(sortedLists, receivedLists),
+    useListCache.setState({ ...otherState, lists: sortedLists }),
+  ]);
+}
