@@ -4,6 +4,7 @@ const { MAX_SKU_CHARS } = require('@keyway/rules/limits');
 const { getProduct } = require('../services/catalog/products');
 const { notFound } = require('../utils/app-error');
 const { reply } = require('../utils/reply');
+const createProductSearchRouter = require('./products/search');
 
 const getSkuError = text('SKU', { max: MAX_SKU_CHARS });
 
@@ -14,6 +15,7 @@ function validateSkuParam(req, res, next, sku) {
 
 module.exports = function createProductRouter(dependencies) {
   const router = express.Router();
+  router.use(createProductSearchRouter(dependencies));
   router.param('sku', validateSkuParam);
 
   router.get('/:sku', async (req, res) => {

@@ -2,6 +2,7 @@ const path = require('node:path');
 const { invalid } = require('../../utils/app-error');
 const { normalizeCell, openTable } = require('../../utils/table/open-table');
 const { queueJob } = require('../job-queue');
+const { updateSearchIndex } = require('../search/update-index');
 const {
   findMappedColumnIndex,
   getField,
@@ -56,7 +57,7 @@ async function writeCatalog(tx, { columns, spellings, onProgress }) {
   if (newCount > 0 || (updatedCount > 0 && affectsSummaries)) await refreshCategorySummaries(tx);
 
   onProgress({ phase: 'indexing' });
-  // SEARCH INDEX CALL
+  await updateSearchIndex(tx);
 
   if (hasField(columns, 'stockQty')) await stock.recordStockChanges(tx);
   await tx.run('UPDATE catalog_state SET version = version + 1, spec_names = $1', [
@@ -68,7 +69,8 @@ async function writeCatalog(tx, { columns, spellings, onProgress }) {
 
 /** Index-only scans need a current visibility map, and the planner needs current statistics. */
 async function vacuumCatalog(db) {
-  await db.run('VACUUM (ANALYZE, SKIP_LOCKED, TRUNCATE false) products, stock');
+  await db.run(`VACUUM (ANALYZE, SKIP_LOCKED, TRUNCATE false)
+     products, stock, search_postings, search_repair_models, search_stale_products`);
 }
 
 async function importTable(tx, table, options) {

@@ -1,0 +1,3 @@
+const { createSearchIndex } = require('../services/search/search-index');
+
+module.exports = createSearchIndex;

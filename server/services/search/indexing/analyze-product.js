@@ -1,0 +1,130 @@
+// Derives a product's index entries. The result must depend on the document alone, because an
+// update removes the old entries by analyzing the old document again.
+const { LRUCache } = require('lru-cache');
+const keys = require('../storage/keys');
+const { findHeadIndex, isSearchable, tokenize } = require('../text/tokenize');
+
+/** Longer terms and spec values are not indexed, which keeps keys within the B-tree's limit. */
+const MAX_TERM_CHARS = 40;
+const MAX_SPEC_CHARS = 200;
+const MAX_PHRASE_WORDS = 4;
+const MAX_NAME_LENGTH = 255;
+const ACCESSORY_MARKERS = new Set(['for', 'with', 'without']);
+
+const isIndexable = (token) => isSearchable(token) && token.text.length <= MAX_TERM_CHARS;
+
+/** Returns the `terms`, `measureKeys` and dictionary `words` of `tokens`. */
+function analyzeTokens(tokens) {
+  const field = { terms: [], measureKeys: [], words: [] };
+  for (const token of tokens.filter(isIndexable)) {
+    field.terms.push(token.term);
+    if (token.kind === 'word') {
+      field.words.push(token.text);
+    } else if (token.kind === 'number') {
+      field.measureKeys.push(keys.toMeasureKey(token.term, token.unit));
+    } else if (token.kind === 'thread') {
+      for (const number of token.term.split('-')) {
+        field.terms.push(number);
+        field.measureKeys.push(keys.toMeasureKey(number, null));
+      }
+    }
+  }
+  return field;
+}
+
+/** Brands, category names and spec values repeat across many products. */
+const fieldCache = new LRUCache({
+  max: 20_000,
+  memoMethod: (text) => analyzeTokens(tokenize(text)),
+});
+
+/** An ancestor named like a list ("Nuts and Bolts") does not describe every product below it. */
+function selectCategoryNames(path) {
+  return path.filter((name, index) => index === path.length - 1 || !/,|&| and /i.test(name));
+}
+
+function collectTextEntries(document, nameTokens, category) {
+  const markerIndex = nameTokens.findIndex((token) => ACCESSORY_MARKERS.has(token.term));
+  const mainLength = markerIndex > 0 ? markerIndex : nameTokens.length;
+  const secondaryTexts = [
+    ...selectCategoryNames(category.path),
+    ...Object.values(document.specs),
+    ...document.compatibleModels,
+  ];
+  const postingKeys = [];
+  const terms = new Set();
+  const words = new Set();
+
+  function addField(field, { isSecondary }) {
+    for (const term of field.terms) {
+      if (terms.has(term)) continue;
+      terms.add(term);
+      postingKeys.push(keys.toTermKey(term));
+      if (isSecondary) postingKeys.push(keys.toSecondaryKey(term));
+    }
+    for (const key of field.measureKeys) postingKeys.push(key);
+    for (const word of field.words) words.add(word);
+  }
+
+  addField(analyzeTokens(nameTokens.slice(0, mainLength)), { isSecondary: false });
+  addField(fieldCache.memo(document.mfrName ?? ''), { isSecondary: false });
+  addField(analyzeTokens(nameTokens.slice(mainLength)), { isSecondary: true });
+  for (const text of secondaryTexts) addField(fieldCache.memo(String(text)), { isSecondary: true });
+  return { postingKeys, words };
+}
+
+function collectWordOrderKeys(tokens) {
+  const postingKeys = [];
+  for (let index = 1; index < tokens.length; index += 1) {
+    const token = tokens[index];
+    postingKeys.push(keys.toPairKey(tokens[index - 1].term, token.term));
+    if (token.isDimension) postingKeys.push(keys.toDimensionKey(token.term));
+  }
+  return postingKeys;
+}
+
+function collectFilterKeys(document, category, brandId) {
+  const postingKeys = [keys.ON_SALE_KEY, ...category.lineage.map(keys.toCategoryKey)];
+  if (document.mfrName) postingKeys.push(keys.toBrandKey(brandId));
+  if (document.isFeatured) postingKeys.push(keys.FEATURED_KEY);
+  if (document.isRepairPart) postingKeys.push(keys.REPAIR_PART_KEY);
+  for (const [name, value] of Object.entries(document.specs)) {
+    const filter = `${name}:${value}`;
+    if (filter.length > MAX_SPEC_CHARS || filter.includes('\t')) continue;
+    postingKeys.push(keys.toSpecFilterKey(filter), keys.toSpecFacetKey(category.id, name, value));
+  }
+  return postingKeys;
+}
+
+/** Returns the phrases that end in the head noun: "screw", "cap screw", "head cap screw". */
+function collectPhrases(nameTokens, headIndex) {
+  const phrases = [];
+  for (let index = headIndex; index >= 0 && phrases.length < MAX_PHRASE_WORDS; index -= 1) {
+    const token = nameTokens[index];
+    if (token.kind !== 'word' || !isIndexable(token)) break;
+    phrases.push(index === headIndex ? token.text : `${token.text} ${phrases.at(-1)}`);
+  }
+  return phrases;
+}
+
+/**
+ * Returns `{ postingKeys, words, phrases, nameLength }` for `document`, which is the parsed result
+ * of the SQL function build_search_document. `postingKeys` can contain duplicates.
+ */
+function analyzeProduct(document, category, brandId) {
+  const nameTokens = tokenize(document.name);
+  const indexableTokens = nameTokens.filter(isIndexable);
+  const headIndex = findHeadIndex(nameTokens);
+  const phrases = collectPhrases(nameTokens, headIndex);
+  const { postingKeys, words } = collectTextEntries(document, nameTokens, category);
+  postingKeys.push(
+    ...collectWordOrderKeys(indexableTokens),
+    ...collectFilterKeys(document, category, brandId),
+    keys.toFamilyKey(document, nameTokens),
+  );
+  if (phrases.length > 0) postingKeys.push(keys.toHeadKey(nameTokens[headIndex].term));
+  const nameLength = Math.min(indexableTokens.length, MAX_NAME_LENGTH);
+  return { postingKeys, words, phrases, nameLength };
+}
+
+module.exports = { MAX_SPEC_CHARS, analyzeProduct };

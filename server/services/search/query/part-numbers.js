@@ -1,0 +1,97 @@
+// Matches SKUs, manufacturer part numbers, GTINs and the account's own part numbers. These are
+// unique to a product, so they are read from B-tree indexes and have no postings.
+const { gtinKey, partKey } = require('@keyway/rules/part-number');
+const { toPrefixRange } = require('../storage/format');
+const { isSearchable, tokenize } = require('../text/tokenize');
+
+const MIN_PREFIX_CHARS = 3;
+const MIN_EMBEDDED_CHARS = 4;
+const MAX_EMBEDDED_NUMBERS = 3;
+/** An unfiltered search reads at most this many prefix matches from each kind of number. */
+const MAX_PREFIX_MATCHES = 1000;
+
+/** Returns the ids of exact matches, as one array for each kind of number, best kind first. */
+async function findExactIds(db, accountId, text) {
+  const row = await db.one(
+    `SELECT ARRAY(SELECT id FROM products WHERE sku_key = $2 AND upper(sku) = upper($4)) AS by_spelling,
+            ARRAY(SELECT id FROM products WHERE sku_key = $2) AS by_sku,
+            ARRAY(SELECT p.id FROM own_part_numbers own JOIN products p USING (sku)
+                  WHERE own.account_id = $1 AND own.number_key = $2) AS by_own_number,
+            ARRAY(SELECT id FROM products WHERE gtin = $3) AS by_gtin,
+            ARRAY(SELECT id FROM products WHERE mfr_part_key = $2) AS by_mfr_number`,
+    [accountId, partKey(text), gtinKey(text), text],
+  );
+  return [row.bySpelling, row.bySku, row.byOwnNumber, row.byGtin, row.byMfrNumber];
+}
+
+/** Returns the ids of prefix matches, as one array for each kind of number. `limit` can be null. */
+async function findPrefixIds(db, accountId, text, limit) {
+  const row = await db.one(
+    `SELECT to_json(ARRAY(SELECT id FROM products WHERE sku_key BETWEEN $2 AND $3 AND NOT discontinued
+                          ORDER BY sku_key LIMIT $4)) AS by_sku,
+            to_json(ARRAY(SELECT id FROM products WHERE mfr_part_key BETWEEN $2 AND $3 AND NOT discontinued
+                          ORDER BY mfr_part_key LIMIT $4)) AS by_mfr_number,
+            to_json(ARRAY(SELECT p.id FROM own_part_numbers own JOIN products p USING (sku)
+                          WHERE own.account_id = $1 AND own.number_key BETWEEN $2 AND $3
+                            AND NOT p.discontinued
+                          ORDER BY own.number_key LIMIT $4)) AS by_own_number`,
+    [accountId, ...toPrefixRange(partKey(text)), limit],
+  );
+  return Object.values(row);
+}
+
+/**
+ * Matches all of `text` as a part number. Returns `{ exactTiers, prefixMatches, isTruncated }`,
+ * where `exactTiers` holds bitmaps in order of precedence. `isExhaustive` lifts the prefix limit.
+ */
+async function matchPartNumber(reader, accountId, text, { isExhaustive }) {
+  const limit = isExhaustive ? null : MAX_PREFIX_MATCHES;
+  const hasPrefix = partKey(text).length >= MIN_PREFIX_CHARS;
+  const [exactIds, prefixIds] = await Promise.all([
+    findExactIds(reader.db, accountId, text),
+    hasPrefix ? findPrefixIds(reader.db, accountId, text, limit) : [],
+  ]);
+  return {
+    exactTiers: exactIds.map((ids) => reader.createBitmap(ids)),
+    prefixMatches: reader.unionBitmaps(prefixIds.map((ids) => reader.createBitmap(ids))),
+    isTruncated: prefixIds.some((ids) => ids.length === limit),
+  };
+}
+
+/** True if `text` is only a size, such as "10-32", "M8x30", "1/2" or "120V". */
+function isSizeNotation(text) {
+  const tokens = tokenize(text).filter(isSearchable);
+  const isSize = (token) =>
+    token.kind === 'thread' ||
+    token.unit !== null ||
+    token.isDimension ||
+    /^m\d\d?$|\./.test(token.term);
+  return tokens.every((token) => token.kind !== 'word') && tokens.some(isSize);
+}
+
+/**
+ * Finds the part numbers among the words of normalized `query`, as in "acme dcd771 drill". Returns
+ * a Map from each such word to the products on sale that have the number.
+ */
+async function matchEmbeddedNumbers(reader, accountId, query) {
+  const words = query.split(/[ ,]+/);
+  const matchesByPartNumber = new Map();
+  if (words.length === 1) return matchesByPartNumber;
+  const numbers = words.filter(
+    (word) => word.length >= MIN_EMBEDDED_CHARS && /\d/.test(word) && !isSizeNotation(word),
+  );
+  for (const number of numbers.slice(0, MAX_EMBEDDED_NUMBERS)) {
+    // A number without a letter is a quantity as often as a part number, so it must match in full.
+    const ids = /[a-z]/.test(number)
+      ? await findPrefixIds(reader.db, accountId, number, null)
+      : await findExactIds(reader.db, accountId, number);
+    const matches = reader.intersectBitmaps([
+      reader.createBitmap(ids.flat()),
+      reader.snapshot.onSale,
+    ]);
+    matchesByPartNumber.set(number, matches);
+  }
+  return matchesByPartNumber;
+}
+
+module.exports = { isSizeNotation, matchEmbeddedNumbers, matchPartNumber };

@@ -1,0 +1,78 @@
+// Relevance is the sum of the weights of the signals that a product matches, less a penalty for the
+// length of its name. Weights are integers, so that a cursor can hold a score exactly.
+const { toDimensionKey, toHeadKey, toPairKey, toSecondaryKey } = require('../storage/keys');
+
+const BASE_CLAUSE_WEIGHT = 200;
+const RARITY_WEIGHT = 100;
+const HEAD_CLAUSE_FACTOR = 1.2;
+const NUMBER_CLAUSE_FACTOR = 0.9;
+
+const EXACT_FORM_WEIGHT = 200;
+const SECONDARY_FIELD_WEIGHT = -150;
+const ADJACENT_PAIR_WEIGHT = 150;
+const DIMENSION_WEIGHT = 100;
+const SAME_HEAD_WEIGHT = 250;
+const OTHER_HEAD_WEIGHT = 150;
+const NAME_TOKEN_PENALTY = 10;
+
+/** Returns the weight of `clause`, which grows with its inverse document frequency. */
+function calculateClauseWeight(clause, productCount) {
+  const rarity = Math.log(1 + productCount / (1 + clause.relaxedMatches.size));
+  let weight = BASE_CLAUSE_WEIGHT + RARITY_WEIGHT * rarity;
+  if (clause.isHead) weight *= HEAD_CLAUSE_FACTOR;
+  if (clause.token.kind === 'number') weight *= NUMBER_CLAUSE_FACTOR;
+  return Math.round(weight);
+}
+
+function listPairKeysBetween(firstClause, secondClause) {
+  return firstClause.alternatives.flatMap((first) =>
+    secondClause.alternatives.map((second) => {
+      // An alternative that spans both clauses ("bath room" as "bathroom") counts as adjacent.
+      if (first.terms === second.terms && first.keys.length === 1) return first.keys[0];
+      if (first.terms === second.terms) return toPairKey(first.terms[0], first.terms[1]);
+      return toPairKey(first.terms.at(-1), second.terms[0]);
+    }),
+  );
+}
+
+/** Returns the signals of `clause` as `{ keys, weight }`. A product matches any of the `keys`. */
+function listPostingSignals(clause, nextClause) {
+  const { token, alternatives, isHead } = clause;
+  const lastTerms = alternatives.map(({ terms }) => terms.at(-1));
+  const phrases = alternatives.map(({ terms }) => terms).filter((terms) => terms.length > 2);
+  const signals = [
+    { keys: lastTerms.slice(0, 1).map(toSecondaryKey), weight: SECONDARY_FIELD_WEIGHT },
+    { keys: phrases.map((terms) => toPairKey(terms[0], terms[1])), weight: ADJACENT_PAIR_WEIGHT },
+  ];
+  if (token.kind === 'word') {
+    signals.push({
+      keys: lastTerms.map(toHeadKey),
+      weight: isHead ? SAME_HEAD_WEIGHT : OTHER_HEAD_WEIGHT,
+    });
+  }
+  if (token.isDimension) {
+    signals.push({ keys: [toDimensionKey(token.term)], weight: DIMENSION_WEIGHT });
+  }
+  if (nextClause) {
+    signals.push({ keys: listPairKeysBetween(clause, nextClause), weight: ADJACENT_PAIR_WEIGHT });
+  }
+  return signals;
+}
+
+/** Returns the ranking signals of weighted `clauses`, as `{ matches, weight }`. */
+async function loadSignals(reader, clauses) {
+  const postingSignals = clauses.flatMap((clause, index) =>
+    listPostingSignals(clause, clauses[index + 1]),
+  );
+  await reader.loadPostings(postingSignals.flatMap((signal) => signal.keys));
+  return [
+    ...clauses.map((clause) => ({ matches: clause.relaxedMatches, weight: clause.weight })),
+    ...clauses.map((clause) => ({ matches: clause.exactMatches, weight: EXACT_FORM_WEIGHT })),
+    ...postingSignals.map(({ keys, weight }) => ({
+      matches: reader.unionBitmaps(reader.getPostings([...new Set(keys)])),
+      weight,
+    })),
+  ];
+}
+
+module.exports = { NAME_TOKEN_PENALTY, calculateClauseWeight, loadSignals };

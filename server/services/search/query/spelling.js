@@ -1,0 +1,113 @@
+// Proposes replacements for a query word from the catalog's own vocabulary.
+const { calculateEditCost } = require('../text/edit-cost');
+const { extractTerms } = require('../text/tokenize');
+const { toSingular } = require('../text/word-forms');
+const { toLetterMask } = require('./dictionary');
+
+const MIN_WORD_CHARS = 3;
+const MAX_WORD_CHARS = 30;
+const MAX_CANDIDATES = 8;
+const MAX_SPLIT_PARTS = 4;
+/** One unit of edit cost outweighs this difference in the logarithm of a word's frequency. */
+const COST_WEIGHT = 7;
+const SPLIT_COST = 0.8;
+const COMPLETION_COST = 1;
+const FIRST_LETTER_COST = 0.25;
+const ASSUMED_SHORTHAND_COUNT = 20;
+
+function getMaxEditCost(word) {
+  if (word.length <= 4) return 1.1;
+  if (word.length <= 6) return 1.7;
+  return word.length <= 8 ? 2 : 2.6;
+}
+
+function countBits(mask) {
+  let count = 0;
+  for (let remaining = mask; remaining !== 0; remaining &= remaining - 1) count += 1;
+  return count;
+}
+
+/** Returns the words that start with `word` or are within its maximum edit cost. */
+function findSimilarWords({ words, letterMasks }, word) {
+  const maxCost = getMaxEditCost(word);
+  const maxEdits = Math.round(maxCost);
+  const mask = toLetterMask(word);
+  const candidates = [];
+  for (let index = 0; index < words.length; index += 1) {
+    // The letter masks reject most words before the edit cost is calculated.
+    if (countBits(mask & ~letterMasks[index]) > Math.min(maxEdits, 2)) continue;
+    const { text, productCount } = words[index];
+    let cost = text.startsWith(word) ? COMPLETION_COST : Infinity;
+    if (
+      Math.abs(text.length - word.length) <= maxEdits &&
+      countBits(mask ^ letterMasks[index]) <= maxEdits + 1
+    ) {
+      cost = Math.min(cost, calculateEditCost(word, text));
+    }
+    if (cost > maxCost) continue;
+    if (text[0] !== word[0]) cost += FIRST_LETTER_COST;
+    candidates.push({ text, productCount, cost });
+  }
+  return candidates;
+}
+
+function findSimilarShorthands({ shorthands }, word) {
+  const mask = toLetterMask(word);
+  return [...shorthands]
+    .filter((text) => text.length > MIN_WORD_CHARS && toLetterMask(text) === mask)
+    .map((text) => ({
+      text,
+      productCount: ASSUMED_SHORTHAND_COUNT,
+      cost: calculateEditCost(word, text),
+    }))
+    .filter((candidate) => candidate.cost < 1);
+}
+
+function getPartCount(dictionary, part) {
+  const productCount = dictionary.countsByTerm.get(toSingular(part)) ?? 0;
+  const isKnown = dictionary.shorthands.has(part) || ['and', 'for', 'with'].includes(part);
+  return isKnown ? Math.max(productCount, ASSUMED_SHORTHAND_COUNT) : productCount;
+}
+
+/** Returns each way to write `text` as at most `maxParts` known words of two or more letters. */
+function listSegmentations(dictionary, text, maxParts) {
+  const segmentations = getPartCount(dictionary, text) > 0 ? [[text]] : [];
+  if (maxParts === 1) return segmentations;
+  for (let length = 2; length <= text.length - 2; length += 1) {
+    const firstPart = text.slice(0, length);
+    if (getPartCount(dictionary, firstPart) === 0) continue;
+    for (const parts of listSegmentations(dictionary, text.slice(length), maxParts - 1)) {
+      segmentations.push([firstPart, ...parts]);
+    }
+  }
+  return segmentations;
+}
+
+function findSplits(dictionary, word) {
+  return listSegmentations(dictionary, word, MAX_SPLIT_PARTS).map((parts) => ({
+    text: parts.join(' '),
+    productCount: Math.min(...parts.map((part) => getPartCount(dictionary, part))),
+    cost: SPLIT_COST * (parts.length - 1),
+  }));
+}
+
+/** A candidate is more probable if more products contain it and its edit `cost` is lower. */
+const scoreCandidate = ({ productCount, cost }) => Math.log(productCount) - COST_WEIGHT * cost;
+
+/** Returns the most probable replacements for `word` as `{ text, terms, cost }`, best first. */
+function findSpellingCandidates(dictionary, word) {
+  if (word.length < MIN_WORD_CHARS || word.length > MAX_WORD_CHARS) return [];
+  const candidates = [
+    ...findSimilarWords(dictionary, word),
+    ...findSimilarShorthands(dictionary, word),
+    ...findSplits(dictionary, word),
+  ];
+  return candidates
+    .filter((candidate) => toSingular(candidate.text) !== toSingular(word))
+    .sort((a, b) => scoreCandidate(b) - scoreCandidate(a))
+    .slice(0, MAX_CANDIDATES)
+    .map(({ text, cost }) => ({ text, cost, terms: extractTerms(text) }))
+    .filter((candidate) => candidate.terms.length > 0);
+}
+
+module.exports = { findSpellingCandidates, listSegmentations, scoreCandidate };

@@ -1,0 +1,14 @@
+/** Returns a Map from id to category. `lineage` holds the ids from the root to the category. */
+async function loadCategories(db) {
+  const rows = await db.all(
+    'SELECT id, parent_id, name, path, product_count FROM categories ORDER BY level',
+  );
+  const categories = new Map();
+  for (const row of rows) {
+    const parentLineage = categories.get(row.parentId)?.lineage ?? [];
+    categories.set(row.id, { ...row, lineage: [...parentLineage, row.id] });
+  }
+  return categories;
+}
+
+module.exports = { loadCategories };

@@ -1,0 +1,60 @@
+// The storage format that the index writer and its readers share.
+const { RoaringBitmap32 } = require('roaring-wasm');
+
+/** Product ids are partitioned into segments, so an update rewrites at most 32 kB of a posting. */
+const SEGMENT_SIZE = 2 ** 18;
+
+/** The arrays in search_columns, indexed by a product's offset in its segment. */
+const COLUMN_TYPES = {
+  categoryId: Uint32Array,
+  brandId: Uint32Array,
+  priceCents: Uint32Array,
+  nameLength: Uint8Array,
+};
+
+const getSegment = (productId) => Math.floor(productId / SEGMENT_SIZE);
+
+const toBuffer = (array) => Buffer.from(array.buffer, array.byteOffset, array.byteLength);
+
+/** Copies `buffer` into a typed array for column `name`, of at least `minLength` elements. */
+function decodeColumn(name, buffer, minLength = 0) {
+  const ArrayType = COLUMN_TYPES[name];
+  const values = new ArrayType(Math.max(minLength, buffer.length / ArrayType.BYTES_PER_ELEMENT));
+  buffer.copy(toBuffer(values));
+  return values;
+}
+
+function encodeBitmap(bitmap) {
+  bitmap.runOptimize();
+  return toBuffer(bitmap.serialize('portable'));
+}
+
+/** Returns the union of the serialized bitmaps in `buffers`. The caller disposes it. */
+function decodeBitmap(buffers) {
+  const parts = buffers.map((buffer) => RoaringBitmap32.deserialize(buffer, 'portable'));
+  if (parts.length === 1) return parts[0];
+  const union = RoaringBitmap32.orMany(parts);
+  for (const part of parts) part.dispose();
+  return union;
+}
+
+/** Reads the posting `key` from every segment. The caller disposes the result. */
+async function readPosting(db, key) {
+  const rows = await db.all('SELECT bitmap FROM search_postings WHERE key = $1', [key]);
+  return decodeBitmap(rows.map((row) => row.bitmap));
+}
+
+/** Returns the inclusive bounds of the strings that start with `prefix`, in collation "C". */
+const toPrefixRange = (prefix) => [prefix, `${prefix}\u{10ffff}`];
+
+module.exports = {
+  COLUMN_TYPES,
+  SEGMENT_SIZE,
+  decodeBitmap,
+  decodeColumn,
+  encodeBitmap,
+  getSegment,
+  readPosting,
+  toBuffer,
+  toPrefixRange,
+};

@@ -1,0 +1,86 @@
+// The part of the index that a server process keeps in memory for one catalog version.
+const { LRUCache } = require('lru-cache');
+const { loadDictionary } = require('../query/dictionary');
+const { loadBrands } = require('./brands');
+const { loadCategories } = require('./categories');
+const { decodeColumn, readPosting } = require('./format');
+const { ON_SALE_KEY, OUT_OF_STOCK_KEY } = require('./keys');
+
+const CACHE_BYTES = 32 * 1024 * 1024;
+
+/** Returns the columns by segment. A column with the same revision in `previous` is reused. */
+async function loadColumns(tx, previous) {
+  const columns = [];
+  const columnsByRevision = new Map();
+  for (const { segment, name, revision } of await tx.all(
+    'SELECT segment, name, revision FROM search_columns',
+  )) {
+    let values = previous?.columnsByRevision.get(revision);
+    if (!values) {
+      const { data } = await tx.one('SELECT data FROM search_columns WHERE revision = $1', [
+        revision,
+      ]);
+      values = decodeColumn(name, data);
+    }
+    columnsByRevision.set(revision, values);
+    columns[segment] = { ...columns[segment], [name]: values };
+  }
+  return { columns, columnsByRevision };
+}
+
+/** Loads a consistent snapshot of the index. `previous` is the snapshot that it replaces, if any. */
+function loadSnapshot(db, previous) {
+  return db.transaction(async (tx) => {
+    await tx.run('SET TRANSACTION ISOLATION LEVEL REPEATABLE READ READ ONLY');
+    const { version, specNames, lastIndexedId, ...stockState } = await tx.one(
+      `SELECT version, spec_names, last_indexed_id, pg_current_snapshot()::text AS database_snapshot,
+              (SELECT json_agg(json_build_array(product_id, is_in_stock) ORDER BY id)
+               FROM search_stock_changes) AS stock_changes
+       FROM catalog_state, search_state`,
+    );
+    const categories = await loadCategories(tx);
+    const snapshot = {
+      version,
+      specNames,
+      lastIndexedId,
+      categories,
+      categoryIdCount: [...categories.keys()].reduce((max, id) => Math.max(max, id), 0) + 1,
+      brands: await loadBrands(tx),
+      dictionary: await loadDictionary(tx),
+      ...(await loadColumns(tx, previous)),
+      // The garbage collector frees these two bitmaps when the last request releases the snapshot.
+      onSale: await readPosting(tx, ON_SALE_KEY),
+      outOfStock: await readPosting(tx, OUT_OF_STOCK_KEY),
+      cache: new LRUCache({ maxSize: CACHE_BYTES }),
+    };
+    applyStockChanges(snapshot, stockState);
+    return snapshot;
+  });
+}
+
+function applyStockChanges(snapshot, { stockChanges, databaseSnapshot }) {
+  for (const [productId, isInStock] of stockChanges ?? []) {
+    if (isInStock) snapshot.outOfStock.delete(productId);
+    else snapshot.outOfStock.add(productId);
+  }
+  snapshot.databaseSnapshot = databaseSnapshot;
+}
+
+/** Returns `snapshot` with current stock, or a new snapshot if the catalog version changed. */
+async function refreshSnapshot(db, snapshot) {
+  if (!snapshot) return loadSnapshot(db);
+  const { version, ...stockState } = await db.one(
+    `SELECT version, pg_current_snapshot()::text AS database_snapshot,
+            (SELECT json_agg(json_build_array(product_id, is_in_stock) ORDER BY id)
+             FROM search_stock_changes
+             WHERE transaction_id BETWEEN pg_snapshot_xmax($1) AND pg_snapshot_xmax(pg_current_snapshot())
+                OR transaction_id = ANY (ARRAY(SELECT pg_snapshot_xip($1)))) AS stock_changes
+     FROM catalog_state`,
+    [snapshot.databaseSnapshot],
+  );
+  if (version !== snapshot.version) return loadSnapshot(db, snapshot);
+  applyStockChanges(snapshot, stockState);
+  return snapshot;
+}
+
+module.exports = { refreshSnapshot };

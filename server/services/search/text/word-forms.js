@@ -1,0 +1,42 @@
+const IRREGULAR_SINGULARS = new Map(
+  Object.entries({
+    axes: 'axe',
+    feet: 'foot',
+    gases: 'gas',
+    halves: 'half',
+    knives: 'knife',
+    leaves: 'leaf',
+    lens: 'lens',
+    lenses: 'lens',
+    mice: 'mouse',
+    series: 'series',
+    shelves: 'shelf',
+    teeth: 'tooth',
+  }),
+);
+
+/** Returns the singular of lowercase `word`. Words are indexed and queried in this form. */
+function toSingular(word) {
+  const irregular = IRREGULAR_SINGULARS.get(word);
+  if (irregular) return irregular;
+  if (word.length <= 3 || !word.endsWith('s')) return word;
+  if (/(ss|us)$/.test(word) || !/[aeiouy]/.test(word)) return word;
+  if (word.length > 4 && word.endsWith('ies')) return `${word.slice(0, -3)}y`;
+  if (/(ss|x|ch|sh|ato)es$/.test(word)) return word.slice(0, -2);
+  return word.slice(0, -1);
+}
+
+/**
+ * Returns the stem that singular `term` shares with its inflections ("tube", "tubing"). The index
+ * does not store stems, because an inflection is a weaker match than the term itself.
+ */
+function toStem(term) {
+  const stem = term
+    .replace(/(ing|ed)$/, '')
+    .replace(/e$/, '')
+    .replace(/([^ls])\1$/, '$1')
+    .replace(/lv$/, 'lf');
+  return stem.length >= 3 && /[aeiouy]/.test(stem) ? stem : term;
+}
+
+module.exports = { toSingular, toStem };
