@@ -24,6 +24,7 @@ CREATE TABLE orders (
   cancel_reason text,
   created_at timestamptz NOT NULL DEFAULT now(),
   placed_at timestamptz,
+  exported_at timestamptz,
   shipped_at timestamptz,
   delivered_at timestamptz,
   cancelled_at timestamptz
