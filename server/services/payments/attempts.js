@@ -80,15 +80,20 @@ async function reconcileAttempt({ db, settings, gateway }, attempt) {
   });
 }
 
-/** Lists the attempts that are open past the gateway timeout or due a refund. */
-const listUnsettledAttempts = ({ db, settings }, attemptId = null) =>
-  db.all(
-    `SELECT id, order_id, status, charge_id, amount_cents FROM payment_attempts
-     WHERE status IN ('open', 'refund_due') AND ($2::uuid IS NULL OR id = $2)
-       AND (status = 'refund_due' OR created_at <= now() - $1 * interval '1 millisecond')
-     ORDER BY created_at`,
-    [settings.cardGatewayTimeoutMs, attemptId],
+/**
+ * Lists the attempts that are open past the gateway timeout or due a refund. If `attemptId` is set,
+ * lists only that attempt, regardless of its age.
+ */
+function listUnsettledAttempts({ db, settings }, attemptId) {
+  const selectSql = `SELECT id, order_id, status, charge_id, amount_cents FROM payment_attempts
+    WHERE status IN ('open', 'refund_due')`;
+  if (attemptId) return db.all(`${selectSql} AND id = $1`, [attemptId]);
+  // Random order keeps an attempt that always times out from starving the others.
+  return db.all(
+    `${selectSql} AND created_at <= now() - $1 * interval '1 millisecond' ORDER BY random()`,
+    [settings.cardGatewayTimeoutMs],
   );
+}
 
 module.exports = {
   openAttempt,
