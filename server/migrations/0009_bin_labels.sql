@@ -6,10 +6,13 @@ CREATE TABLE bin_labels (
   sku text COLLATE "C" NOT NULL REFERENCES products (sku),
   default_qty integer NOT NULL CHECK (default_qty BETWEEN 1 AND 9999),
   location text NOT NULL DEFAULT '',
-  updated_at timestamptz NOT NULL DEFAULT now(),
   PRIMARY KEY (account_id, code_key)
 );
 CREATE INDEX bin_labels_sku ON bin_labels (account_id, sku);
+CREATE INDEX bin_labels_location ON bin_labels (account_id, location, code_key);
 
 -- Generated codes are never reused, so the sticker of a deleted label cannot order another part.
 CREATE SEQUENCE bin_label_numbers START 10001;
+
+-- The scanner warns about parts that are already on their way.
+CREATE INDEX orders_undelivered ON orders (account_id, placed_at) WHERE status IN ('placed', 'shipped');

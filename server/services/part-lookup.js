@@ -1,4 +1,5 @@
 const { gtinKey, partKey } = require('@keyway/rules/part-number');
+const { AppError } = require('../utils/app-error');
 const { productRowSql, toProductRow } = require('./product-rows');
 
 const MAX_CANDIDATES = 20;
@@ -87,4 +88,21 @@ async function lookUpPartNumbers(db, accountId, numbers) {
   });
 }
 
-module.exports = { lookUpPartNumbers };
+/** Returns the user-facing reason that `lookup` has no product. */
+function describeFailedLookup({ number, status, candidates }) {
+  const skus = candidates.map(({ sku }) => sku).join(', ');
+  if (status === 'ambiguous') return `${number} matches several parts. Use one SKU: ${skus}.`;
+  const suggestion = candidates.length > 0 ? ` Did you mean ${skus}?` : '';
+  return `Part ${number} was not found.${suggestion}`;
+}
+
+/** Returns the product row that `number` names, or throws an AppError for the form field `sku`. */
+async function requireProduct(db, accountId, number) {
+  const [lookup] = await lookUpPartNumbers(db, accountId, [number]);
+  if (lookup.product) return lookup.product;
+  const message = describeFailedLookup(lookup);
+  const httpStatus = lookup.status === 'ambiguous' ? 400 : 404;
+  throw new AppError(httpStatus, lookup.status, message, { errors: [{ field: 'sku', message }] });
+}
+
+module.exports = { lookUpPartNumbers, describeFailedLookup, requireProduct };

@@ -1,0 +1,53 @@
+const { plural } = require('@keyway/rules/format');
+const { notFound } = require('../../utils/app-error');
+
+const IMPORT_COMMANDS = [
+  {
+    name: 'import-bin-labels',
+    description: "add or update an account's bin labels (columns: SKU, Quantity, Location, Code)",
+    noun: 'bin label',
+    loadImporter: () => require('../../services/bin-labels/import').importBinLabels,
+  },
+  {
+    name: 'import-part-numbers',
+    description: "add or update an account's own part numbers (columns: Your part number, SKU)",
+    noun: 'part number',
+    loadImporter: () => require('../../services/own-part-numbers').importOwnPartNumbers,
+  },
+];
+
+async function findAccountId(db, memberEmail) {
+  const member = await db.one(
+    'SELECT account_id FROM users WHERE lower(email) = lower($1) AND removed_at IS NULL',
+    [memberEmail],
+  );
+  if (!member) throw notFound(`A member with the email address ${memberEmail}`);
+  return member.accountId;
+}
+
+/** 0: every row was imported. 2: some rows were. 1: none was. */
+function getExitCode({ importedCount, rejectedRows }) {
+  if (importedCount === 0) return 1;
+  return rejectedRows.length > 0 ? 2 : 0;
+}
+
+module.exports = function registerImportCommands(program, withDependencies) {
+  for (const { name, description, noun, loadImporter } of IMPORT_COMMANDS) {
+    program
+      .command(name)
+      .description(description)
+      .argument('<file>', 'a CSV or XLSX file')
+      .requiredOption('--account <email>', 'the email address of any member of the account')
+      .action(
+        withDependencies(async ({ db }, file, options) => {
+          const importFile = loadImporter();
+          const report = await importFile(db, await findAccountId(db, options.account), file);
+          for (const { line, message } of report.rejectedRows) {
+            console.error(`Line ${line}: ${message}`);
+          }
+          console.log(`Imported ${plural(report.importedCount, noun)}.`);
+          process.exitCode = getExitCode(report);
+        }),
+      );
+  }
+};
