@@ -1,22 +1,24 @@
-// Draws the app's icons from the mark: node dev/draw-icons.js
+// Renders the app's icons and the mail logo from the mark: node dev/draw-icons.js
 const path = require('node:path');
 const sharp = require('sharp');
 const { BRAND_COLOR, MARK_PATH, MARK_SIZE } = require('@keyway/rules/brand');
 
-const ICONS = {
-  'icon.png': { pixels: 1024, share: 0.62, ink: '#FFFFFF', ground: BRAND_COLOR },
-  'adaptive-icon.png': { pixels: 1024, share: 0.46, ink: '#FFFFFF' },
-  'splash.png': { pixels: 512, share: 1, ink: BRAND_COLOR },
-  'favicon.png': { pixels: 96, share: 1, ink: BRAND_COLOR },
+// `scale` is the mark's width as a fraction of the image's.
+const ICONS_BY_PATH = {
+  'app/assets/icon.png': { size: 1024, scale: 0.62, color: '#FFFFFF', background: BRAND_COLOR },
+  'app/assets/adaptive-icon.png': { size: 1024, scale: 0.46, color: '#FFFFFF' },
+  'app/assets/splash.png': { size: 512, scale: 1, color: BRAND_COLOR },
+  'app/assets/favicon.png': { size: 96, scale: 1, color: BRAND_COLOR },
+  'server/assets/mail-mark.png': { size: 96, scale: 1, color: '#FFFFFF' },
 };
 
-for (const [name, { pixels, share, ink, ground }] of Object.entries(ICONS)) {
-  const side = MARK_SIZE / share;
-  const corner = (MARK_SIZE - side) / 2;
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${pixels}" height="${pixels}" viewBox="${corner} ${corner} ${side} ${side}">
-    <path d="${MARK_PATH}" fill="${ink}" fill-rule="evenodd"/></svg>`;
+for (const [outputPath, { size, scale, color, background }] of Object.entries(ICONS_BY_PATH)) {
+  const side = MARK_SIZE / scale;
+  const origin = (MARK_SIZE - side) / 2;
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}" viewBox="${origin} ${origin} ${side} ${side}">
+    <path d="${MARK_PATH}" fill="${color}" fill-rule="evenodd"/></svg>`;
   sharp(Buffer.from(svg))
-    .flatten(ground ? { background: ground } : false)
+    .flatten(background ? { background } : false)
     .png({ palette: true })
-    .toFile(path.join(__dirname, '../app/assets', name));
+    .toFile(path.join(__dirname, '..', outputPath));
 }

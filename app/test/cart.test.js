@@ -66,3 +66,9 @@ test('a change that the server rejects is displayed until dismissed', async () =
   fireEvent.press(screen.getByLabelText('Dismiss'));
   await waitFor(() => expect(screen.queryByText(expectedMessage)).not.toBeOnTheScreen());
 });
+
+test('a press commits a typed quantity first, although the input keeps the focus', async () => {
+  fireEvent.changeText(await openCart('A100', 1), '40');
+  fireEvent.press(screen.getByLabelText('More of Hex Head Cap Screw'));
+  await waitFor(() => expect(getServerCart().lines[0].qty).toBe(41));
+});

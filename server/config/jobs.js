@@ -8,8 +8,8 @@ const jobLogger = (log) =>
   });
 
 /**
- * Runs the jobs in jobs/. Each file is the job of its name and exports `run(dependencies, payload)`, with
- * `cron` if it also runs on a schedule. A job that throws is tried again later.
+ * Runs the jobs in jobs/. Each file is the job of its name and exports
+ * `run(dependencies, payload, jobRow)`, and `cron` if it is scheduled. A job that throws is retried.
  */
 function startJobs(dependencies) {
   const jobs = loadModules(path.join(__dirname, '../jobs'));
@@ -21,8 +21,8 @@ function startJobs(dependencies) {
     taskList: Object.fromEntries(
       jobs.map(([name, job]) => [
         name,
-        async (payload) => {
-          await job.run(dependencies, payload);
+        async (payload, helpers) => {
+          await job.run(dependencies, payload, helpers.job);
         },
       ]),
     ),

@@ -13,11 +13,11 @@ function requireUser({ db, settings }) {
 
     const { requests, cartTag, ...user } = caller;
     if (requests > settings.rateLimitPerMinute) {
-      res.set('Retry-After', '60');
       throw new AppError(
         429,
         'rate_limited',
         `The limit is ${settings.rateLimitPerMinute} requests a minute. Try again shortly.`,
+        { retryAfterSeconds: 60 },
       );
     }
     req.user = { ...user, sessionId };

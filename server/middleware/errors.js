@@ -19,6 +19,7 @@ const answerErrors = (log) => (error, req, res, next) => {
   if (!appError) log.error(`${req.id} ${error.stack}`);
   const { status, code, message, details } =
     appError ?? new AppError(500, 'server_error', 'Something went wrong on our side. Try again.');
+  if (details.retryAfterSeconds) res.set('Retry-After', String(details.retryAfterSeconds));
   return res.status(status).json({ success: false, code, message, ...details });
 };
 

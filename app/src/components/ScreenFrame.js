@@ -15,6 +15,7 @@ import SyncBanner from './SyncBanner';
 /**
  * What every screen has: its title (the browser tab's too), header, offline banner and `footer` bar,
  * clear of the keyboard and the safe area. `header` replaces the title; `false` hides the header.
+ * `overlay` is rendered over the content area.
  * Screen and ListScreen add scrolling; use this one alone for content that fills the room, like a camera.
  */
 export default function ScreenFrame({
@@ -23,6 +24,7 @@ export default function ScreenFrame({
   header,
   actions,
   footer,
+  overlay,
   narrow,
   children,
 }) {
@@ -67,7 +69,10 @@ export default function ScreenFrame({
           )}
         </View>
         {aboveTabs && focused && <SyncBanner />}
-        <View style={styles.fill}>{children}</View>
+        <View style={styles.fill}>
+          {children}
+          {overlay}
+        </View>
         {footer && (
           <View
             style={styles.footer}

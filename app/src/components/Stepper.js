@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { MAX_QTY } from '@keyway/rules/limits';
 import { QTY_MESSAGE, parseQty, roundToPack } from '@keyway/rules/quantity';
@@ -7,47 +7,60 @@ import { showToast } from '../stores/toast';
 import IconButton from './IconButton';
 
 /**
- * A quantity in whole packs, for the item that `name` names. A typed number is rounded up, with a
- * notice, when the field is left. With `onRemove`, minus removes the item from its last pack.
+ * Edits a quantity in multiples of `packQty`. Typed text is committed, rounded up with a notice, on
+ * blur or before the next press. With `onRemove`, the minus button removes the item at one pack.
  */
 export default function Stepper({ name, value, packQty = 1, onChange, onRemove }) {
-  const [typed, setTyped] = useState(null);
+  const [typedText, setTypedText] = useState(null);
   const [focused, setFocused] = useState(false);
-  const atLeast = value <= packQty;
+  const isAtMinimum = value <= packQty;
 
-  function choose(wanted) {
-    const { qty, notice } = roundToPack(wanted, packQty);
-    setTyped(null);
+  async function changeQty(requestedQty) {
+    const { qty, notice } = roundToPack(requestedQty, packQty);
     if (notice) showToast(notice);
-    if (qty !== value) onChange(qty);
+    if (qty !== value) await onChange(qty);
   }
 
-  function leave() {
-    setFocused(false);
-    if (typed === null) return;
-    const wanted = parseQty(typed);
-    if (wanted === null) showToast(QTY_MESSAGE, { tone: 'error' });
-    choose(wanted ?? value);
+  async function commitTypedText() {
+    const requestedQty = parseQty(typedText);
+    setTypedText(null);
+    if (requestedQty === null) {
+      showToast(QTY_MESSAGE, { tone: 'error' });
+      return false;
+    }
+    await changeQty(requestedQty);
+    return true;
   }
+
+  function handleBlur() {
+    setFocused(false);
+    commitPendingEdit();
+  }
+
+  useLayoutEffect(() => {
+    if (typedText === null) return undefined;
+    setPendingEdit(commitTypedText);
+    return () => setPendingEdit(null);
+  });
 
   return (
     <View style={[styles.stepper, focused && styles.focused]}>
-      {atLeast && onRemove ? (
+      {isAtMinimum && onRemove ? (
         <IconButton icon="trash-outline" label={`Remove ${name}`} onPress={onRemove} />
       ) : (
         <IconButton
           icon="remove"
           label={`Fewer of ${name}`}
-          disabled={atLeast}
-          onPress={() => choose(value - packQty)}
+          disabled={isAtMinimum}
+          onPress={() => changeQty(Math.max(packQty, value - packQty))}
         />
       )}
       <TextInput
         aria-label={`Quantity of ${name}`}
-        value={typed ?? String(value)}
-        onChangeText={setTyped}
+        value={typedText ?? String(value)}
+        onChangeText={setTypedText}
         onFocus={() => setFocused(true)}
-        onBlur={leave}
+        onBlur={handleBlur}
         inputMode="numeric"
         enterKeyHint="done"
         selectTextOnFocus
@@ -58,7 +71,7 @@ export default function Stepper({ name, value, packQty = 1, onChange, onRemove }
         icon="add"
         label={`More of ${name}`}
         disabled={value + packQty > MAX_QTY}
-        onPress={() => choose(value + packQty)}
+        onPress={() => changeQty(value + packQty)}
       />
     </View>
   );

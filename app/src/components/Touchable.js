@@ -1,5 +1,6 @@
 import { Pressable, StyleSheet } from 'react-native';
 import { Colors } from '../constants/theme';
+import usePressAfterCommit from '../hooks/usePressAfterCommit';
 
 // In a browser, only a button answers to the space bar by itself.
 const TOGGLES = ['checkbox', 'radio', 'switch', 'tab'];
@@ -10,12 +11,16 @@ export default function Touchable({
   label,
   style,
   hoverStyle = styles.hovered,
+  onPress,
+  onPressIn,
   ...props
 }) {
+  const pressProps = usePressAfterCommit({ onPress, onPressIn });
+
   function onKeyDown(event) {
     if (event.key !== ' ' || props.disabled) return;
     event.preventDefault();
-    props.onPress();
+    onPress();
   }
   return (
     <Pressable
@@ -27,6 +32,7 @@ export default function Touchable({
         hovered && !props.disabled && hoverStyle,
         pressed && styles.pressed,
       ]}
+      {...pressProps}
       {...props}
     />
   );

@@ -7,6 +7,11 @@ export const productPath = (sku) => `/products/${encodeURIComponent(sku)}`;
 /** What the row that was tapped knew of a product, for its page to show at once. */
 export const knownProduct = (sku) => queryClient.getQueryData(['product-row', sku]);
 
+/** Caches the product row that `knownProduct` returns. */
+export function rememberProduct(product) {
+  queryClient.setQueryData(['product-row', product.sku], product);
+}
+
 /** The props of a Touchable that opens a product. Its page is fetched as the finger comes down. */
 export default function useProductLink(product) {
   const go = useGo();
@@ -15,7 +20,7 @@ export default function useProductLink(product) {
     onPressIn: () =>
       queryClient.prefetchQuery({ ...apiQuery(productPath(product.sku)), staleTime: 5000 }),
     onPress: () => {
-      queryClient.setQueryData(['product-row', product.sku], product);
+      rememberProduct(product);
       go('Product', { sku: product.sku });
     },
   };
