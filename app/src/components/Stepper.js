@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { MAX_QTY } from '@keyway/rules/limits';
 import { QTY_MESSAGE, parseQty, roundToPack } from '@keyway/rules/quantity';
 import { Colors, Fonts, Radius, Size } from '../constants/theme';
+import { commitPendingEdit, setPendingEdit } from '../stores/pendingEdit';
 import { showToast } from '../stores/toast';
 import IconButton from './IconButton';
 
