@@ -10,19 +10,20 @@ export const LINE_COLUMNS = [
   { title: 'Total', width: 104, right: true },
 ];
 
-/** The `controls` of a ProductRow in a list or quote: quantity, remove button and line total. */
+/** The `controls` of a ProductRow in a cart, list or quote: quantity, remove button and line total. */
 export default function LineControls({
   product,
   qty,
   unitPriceCents,
   isEditable,
+  isQuoted,
   onChangeQty,
   onRemove,
 }) {
   return (
     <>
       <Row gap="xs" spread style={styles.quantity}>
-        {isEditable && !product.discontinued ? (
+        {isEditable && !isQuoted && !product.discontinued ? (
           <Stepper
             name={product.name}
             value={qty}
@@ -30,7 +31,9 @@ export default function LineControls({
             onChange={onChangeQty}
           />
         ) : (
-          <Text strong>Qty {formatCount(qty)}</Text>
+          <Text strong>
+            {isQuoted ? `${formatCount(qty)} as quoted` : `Qty ${formatCount(qty)}`}
+          </Text>
         )}
         {isEditable && (
           <IconButton

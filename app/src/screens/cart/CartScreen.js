@@ -5,9 +5,11 @@ import { plural } from '@keyway/rules/format';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
+import { LINE_COLUMNS } from '../../components/LineControls';
 import LinesHeading from '../../components/LinesHeading';
 import ListScreen from '../../components/ListScreen';
 import QueryState from '../../components/QueryState';
+import Row from '../../components/Row';
 import Text from '../../components/Text';
 import TotalBar from '../../components/TotalBar';
 import Totals from '../../components/Totals';
@@ -17,7 +19,9 @@ import useOnline from '../../hooks/useOnline';
 import { refreshCart, useCart } from '../../stores/cart';
 import { removeLines } from '../../stores/cartActions';
 import { confirm } from '../../stores/confirm';
-import CartLine, { CART_COLUMNS } from './CartLine';
+import AddToListButton from '../lists/AddToListButton';
+import AddToQuoteButton from '../quotes/AddToQuoteButton';
+import CartLine from './CartLine';
 
 function EmptyCart() {
   const go = useGo();
@@ -69,6 +73,17 @@ export default function CartScreen() {
           Your changes are saved on this device. You can place the order once you are back online.
         </Text>
       )}
+      <Row wrap>
+        <AddToListButton title="Save as list" items={lines} variant="tinted" size="sm" fill />
+        <AddToQuoteButton
+          title="Get a quote"
+          items={lines}
+          opensQuote
+          variant="tinted"
+          size="sm"
+          fill
+        />
+      </Row>
     </Card>
   );
 
@@ -82,7 +97,7 @@ export default function CartScreen() {
       }
       items={lines}
       keyOf={lineKey}
-      heading={<LinesHeading columns={CART_COLUMNS} />}
+      heading={<LinesHeading columns={LINE_COLUMNS} />}
       renderItem={(line) => <CartLine line={line} />}
       empty={
         loaded ? <EmptyCart /> : <QueryState query={refresh}>{() => <EmptyCart />}</QueryState>
