@@ -1,5 +1,5 @@
 // Wording for orders that the screens, mails and PDFs share.
-const { formatDay } = require('./format');
+const { formatDay, formatMoney } = require('./format');
 
 const ORDER_STATUS_TITLES = {
   pending_payment: 'Payment pending',
@@ -17,6 +17,12 @@ const formatAddressLines = ({ line1, line2, city, region, postalCode }) =>
   [line1, line2, `${city}, ${region} ${postalCode}`].filter(Boolean);
 
 const formatCard = ({ brand, last4 }) => `${brand} ending in ${last4}`;
+
+function formatCardExpiry({ expiryMonth, expiryYear, isExpired }) {
+  return `${isExpired ? 'Expired' : 'Expires'} ${String(expiryMonth).padStart(2, '0')}/${expiryYear}`;
+}
+
+const formatDeliveryFee = (feeCents) => (feeCents === 0 ? 'Free' : formatMoney(feeCents));
 
 function formatPayMethod({ payMethod, card }) {
   if (payMethod === 'terms') return 'Account terms';
@@ -43,6 +49,8 @@ module.exports = {
   TAX_NOTE,
   formatAddressLines,
   formatCard,
+  formatCardExpiry,
+  formatDeliveryFee,
   formatPayMethod,
   formatDeliveryEstimate,
   formatOrderDelivery,

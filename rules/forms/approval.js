@@ -1,7 +1,9 @@
 const { oneOf, text } = require('../fields');
 const { orderForm } = require('./order');
 
-const noteForm = { note: text('Note', { max: 500, optional: true }) };
+const MAX_NOTE_CHARS = 500;
+
+const noteForm = { note: text('Note', { max: MAX_NOTE_CHARS, optional: true }) };
 
 const approvalRequestForm = { ...orderForm, ...noteForm };
 
@@ -14,4 +16,4 @@ const approveForm = {
   payMethod: oneOf('Payment method', ['terms'], { optional: true }),
 };
 
-module.exports = { noteForm, approvalRequestForm, approveForm };
+module.exports = { MAX_NOTE_CHARS, noteForm, approvalRequestForm, approveForm };

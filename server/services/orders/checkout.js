@@ -31,7 +31,6 @@ async function getCheckoutOptions({ db, settings }, user) {
   }));
   return {
     ...account,
-    cartVersion: cart.version,
     problems: await previewLineProblems(db, cart.lines, unpaidOrder),
     addresses,
     deliveryOptions,

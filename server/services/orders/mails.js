@@ -3,6 +3,7 @@ const {
   TAX_NOTE,
   formatAddressLines,
   formatCard,
+  formatDeliveryFee,
   formatOrderDelivery,
   formatPayMethod,
   formatTracking,
@@ -32,7 +33,7 @@ function buildPriceRows({ lines, deliveryFeeCents, totalCents }) {
       formatMoney(sumLineCents(unlistedLines)),
     ]);
   }
-  rows.push(['Delivery', deliveryFeeCents === 0 ? 'Free' : formatMoney(deliveryFeeCents)]);
+  rows.push(['Delivery', formatDeliveryFee(deliveryFeeCents)]);
   rows.push(['Total', formatMoney(totalCents)]);
   return rows;
 }

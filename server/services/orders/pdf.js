@@ -4,6 +4,7 @@ const {
   ORDER_STATUS_TITLES,
   TAX_NOTE,
   formatAddressLines,
+  formatDeliveryFee,
   formatOrderDelivery,
   formatPayMethod,
   formatTracking,
@@ -55,7 +56,7 @@ function renderOrderPdf(settings, order) {
     pdf.drawTable(doc, COLUMNS, order.lines.map(buildLineCells));
     pdf.drawTotals(doc, [
       ['Subtotal', formatMoney(order.subtotalCents)],
-      ['Delivery', order.deliveryFeeCents === 0 ? 'Free' : formatMoney(order.deliveryFeeCents)],
+      ['Delivery', formatDeliveryFee(order.deliveryFeeCents)],
       ['Total', formatMoney(order.totalCents)],
     ]);
     if (order.savingsCents > 0) {

@@ -1,1 +1,13 @@
-export default {};
+import ApprovalScreen from '../../screens/purchasing/ApprovalScreen';
+import ApprovalsScreen from '../../screens/purchasing/ApprovalsScreen';
+import SpendingLimitsScreen from '../../screens/purchasing/SpendingLimitsScreen';
+
+export default {
+  Approvals: { component: ApprovalsScreen, path: 'approvals', tab: 'Account' },
+  Approval: { component: ApprovalScreen, path: 'approvals/:id', tab: 'Account' },
+  SpendingLimits: {
+    component: SpendingLimitsScreen,
+    path: 'account/spending-limits',
+    tab: 'Account',
+  },
+};

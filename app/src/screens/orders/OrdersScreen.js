@@ -1,0 +1,80 @@
+import { keepPreviousData } from '@tanstack/react-query';
+import { useState } from 'react';
+import { plural } from '@keyway/rules/format';
+import { ORDER_STATUS_TITLES } from '@keyway/rules/order-format';
+import Button from '../../components/Button';
+import EmptyState from '../../components/EmptyState';
+import FilterField from '../../components/FilterField';
+import ListScreen from '../../components/ListScreen';
+import Picture from '../../components/Picture';
+import useDebounced from '../../hooks/useDebounced';
+import useGo from '../../hooks/useGo';
+import usePagedQuery from '../../hooks/usePagedQuery';
+import SummaryRow from './SummaryRow';
+
+const STATUS_TONES = {
+  pending_payment: 'warning',
+  placed: 'brand',
+  shipped: 'brand',
+  delivered: 'success',
+  cancelled: 'quiet',
+};
+
+function OrderRow({ order }) {
+  const go = useGo();
+  const { id, number, status, lines } = order;
+  return (
+    <SummaryRow
+      record={order}
+      leading={<Picture url={order.thumbnailUrl} size={56} />}
+      title={`Order ${number}`}
+      contents={`${plural(lines.length, 'item')} · ${lines[0].name}`}
+      status={{ title: ORDER_STATUS_TITLES[status], tone: STATUS_TONES[status] }}
+      totalCents={order.totalCents}
+      onPress={() => go('Order', { id })}
+    />
+  );
+}
+
+function NoOrders({ isSearch }) {
+  const go = useGo();
+  if (isSearch) {
+    return (
+      <EmptyState
+        icon="search-outline"
+        title="No orders match"
+        message="Try an order number, a PO number, a job, a part number or a product name."
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="cube-outline"
+      title="No orders yet"
+      message="Your company's orders show here, ready to track and order again."
+    >
+      <Button title="Browse categories" onPress={() => go('Categories')} />
+    </EmptyState>
+  );
+}
+
+export default function OrdersScreen() {
+  const [searchText, setSearchText] = useState('');
+  const q = useDebounced(searchText.trim());
+  const query = usePagedQuery('/orders', { q }, { placeholderData: keepPreviousData });
+  return (
+    <ListScreen
+      title="Orders"
+      query={query}
+      top={
+        <FilterField
+          label="Search by order, PO, job or part"
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      }
+      renderItem={(order) => <OrderRow order={order} />}
+      empty={<NoOrders isSearch={q !== ''} />}
+    />
+  );
+}
