@@ -1,6 +1,7 @@
 const { randomUUID } = require('node:crypto');
 const { test: base, expect } = require('@playwright/test');
 const bcrypt = require('bcryptjs');
+const { startCardGateway } = require('../../dev/card-gateway');
 const { startKeyway } = require('../../server/test/support/keyway');
 
 /** Locates visible text only, because inactive stack screens stay mounted but hidden. */
@@ -19,11 +20,21 @@ function recordPageErrors(context, ownUrl, pageErrors) {
 }
 
 const test = base.extend({
+  /** The card gateway stand-in that `keyway` is connected to. */
+  gateway: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
+    async ({}, use) => {
+      const gateway = await startCardGateway();
+      await use(gateway);
+      await gateway.stop();
+    },
+    { scope: 'worker' },
+  ],
+
   /** The real server, serving the built web app. A worker's tests share it, each with its own account. */
   keyway: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
-    async ({}, use) => {
-      const keyway = await startKeyway();
+    async ({ gateway }, use) => {
+      const keyway = await startKeyway({ CARD_GATEWAY_URL: gateway.url });
       await use(keyway);
       await keyway.stop();
     },
