@@ -1,4 +1,19 @@
 const nodemailer = require('nodemailer');
 
-module.exports = ({ settings }) =>
-  nodemailer.createTransport(settings.smtpUrl, { from: settings.mailFrom });
+function createMailer({ settings }) {
+  return nodemailer.createTransport(
+    {
+      url: settings.smtpUrl,
+      // With nodemailer's defaults, a stalled SMTP server holds a job worker for up to 10 minutes.
+      dnsTimeout: 10_000,
+      connectionTimeout: 10_000,
+      greetingTimeout: 10_000,
+      socketTimeout: 30_000,
+      disableFileAccess: true,
+      disableUrlAccess: true,
+    },
+    { from: settings.mailFrom },
+  );
+}
+
+module.exports = createMailer;

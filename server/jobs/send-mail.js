@@ -1,15 +1,10 @@
-async function run(
-  { mailer, settings },
-  { to, replyTo, subject, heading, paragraphs, rows = [], code, action },
-) {
-  const text = [
-    heading,
-    ...paragraphs,
-    code,
-    rows.map((row) => row.join(': ')).join('\n'),
-    action && `${action.label}: ${settings.publicUrl}${action.path}`,
-  ];
-  await mailer.sendMail({ to, replyTo, subject, text: text.filter(Boolean).join('\n\n') });
+const { sendMail } = require('../services/mail');
+
+/** Every attempt of `job` uses one Message-ID, so a mailbox can discard a duplicate delivery. */
+async function run(dependencies, mail, job) {
+  const { hostname } = new URL(dependencies.settings.publicUrl);
+  const messageId = `<${job.id}.${new Date(job.created_at).getTime()}@${hostname}>`;
+  await sendMail(dependencies, mail, messageId);
 }
 
 module.exports = { run };

@@ -2,10 +2,12 @@ const cookieParser = require('cookie-parser');
 const express = require('express');
 const { signInForm } = require('@keyway/rules/forms/auth');
 const { inBody, validate } = require('../middleware/validate');
-const { signInWithPassword } = require('../services/auth/credentials');
+const { createPasswordSession, findUserByPassword } = require('../services/auth/credentials');
 const { deleteSession, rotateRefreshToken } = require('../services/auth/sessions');
+const { createSignInLimits } = require('../services/auth/sign-in-limits');
 const { AppError } = require('../utils/app-error');
 const { reply } = require('../utils/reply');
+const createCodeRouter = require('./auth/codes');
 const {
   clearRefreshCookie,
   getRefreshToken,
@@ -15,13 +17,19 @@ const {
 
 function createAuthRouter(dependencies) {
   const { db, settings } = dependencies;
+  const { limitPasswordFailures } = createSignInLimits(db);
   const router = express.Router();
   router.use(cookieParser(), requireOwnOriginForCookie(settings));
+  router.use(createCodeRouter(dependencies));
 
   router.post('/login', validate(inBody(signInForm)), async (req, res) => {
-    const session = await signInWithPassword(db, req.input);
-    if (!session)
+    const user = await limitPasswordFailures({ email: req.input.email, ip: req.ip }, () =>
+      findUserByPassword(db, req.input),
+    );
+    const session = user ? await createPasswordSession(db, user) : null;
+    if (!session) {
       throw new AppError(401, 'wrong_credentials', 'That email and password do not match.');
+    }
     await sendSession(dependencies, req, res, session);
   });
 

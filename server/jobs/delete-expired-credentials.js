@@ -1,0 +1,11 @@
+const { deleteExpiredCodes } = require('../services/auth/codes');
+const { deleteExpiredSessions } = require('../services/auth/sessions');
+const { deleteExpiredRateLimits } = require('../services/rate-limits');
+
+async function run({ db }) {
+  await deleteExpiredSessions(db);
+  await deleteExpiredCodes(db);
+  await deleteExpiredRateLimits(db);
+}
+
+module.exports = { run, cron: '17 * * * *' };

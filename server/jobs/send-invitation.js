@@ -1,0 +1,3 @@
+const { sendInvitation } = require('../services/auth/code-mails');
+
+module.exports = { run: sendInvitation };

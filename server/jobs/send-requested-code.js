@@ -1,0 +1,3 @@
+const { sendRequestedCode } = require('../services/auth/code-mails');
+
+module.exports = { run: sendRequestedCode };
