@@ -1,5 +1,7 @@
-import Screen from '../../components/Screen';
+import PasswordSignIn from './PasswordSignIn';
+import SignInCodeScreen from './SignInCodeScreen';
 
-export default function SignInScreen() {
-  return <Screen title="SignIn" />;
+/** A magic link opens this route with a `code` param. */
+export default function SignInScreen({ route }) {
+  return route.params?.code ? <SignInCodeScreen route={route} /> : <PasswordSignIn />;
 }

@@ -1,0 +1,93 @@
+import { useState } from 'react';
+import { plural } from '@keyway/rules/format';
+import Button from '../../components/Button';
+import EmptyState from '../../components/EmptyState';
+import FilterField from '../../components/FilterField';
+import ListScreen from '../../components/ListScreen';
+import MenuRow from '../../components/MenuRow';
+import Pill from '../../components/Pill';
+import Screen from '../../components/Screen';
+import useApiQuery from '../../hooks/useApiQuery';
+import useIsDesktop from '../../hooks/useIsDesktop';
+import { useUser } from '../../stores/session';
+import Avatar from './Avatar';
+import InviteDialog from './InviteDialog';
+import MemberDialog from './MemberDialog';
+import { ROLE_LABELS } from './roles';
+
+function filterMembers(members, filterText) {
+  const searchText = filterText.trim().toLowerCase();
+  return members.filter(({ name, email }) => `${name} ${email}`.toLowerCase().includes(searchText));
+}
+
+function MemberPill({ member }) {
+  if (member.isInvited) return <Pill title="Invited" tone="warning" />;
+  return (
+    <Pill
+      title={ROLE_LABELS[member.role].title}
+      tone={member.role === 'admin' ? 'brand' : 'quiet'}
+    />
+  );
+}
+
+function MemberList({ userId }) {
+  const isDesktop = useIsDesktop();
+  const query = useApiQuery('/account/members');
+  const [filterText, setFilterText] = useState('');
+  const [isInviting, setIsInviting] = useState(false);
+  const [selectedMember, setSelectedMember] = useState(null);
+  const members = query.data?.items ?? [];
+
+  const inviteButton = (
+    <Button title="Invite a member" icon="person-add-outline" onPress={() => setIsInviting(true)} />
+  );
+  return (
+    <>
+      <ListScreen
+        title="Members"
+        subtitle={query.data ? plural(members.length, 'person', 'people') : undefined}
+        narrow
+        query={query}
+        items={filterMembers(members, filterText)}
+        actions={isDesktop ? inviteButton : null}
+        footer={isDesktop ? null : inviteButton}
+        top={<FilterField label="Find a member" value={filterText} onChangeText={setFilterText} />}
+        renderItem={(member) => (
+          <MenuRow
+            leading={<Avatar name={member.name} />}
+            title={member.id === userId ? `${member.name} (you)` : member.name}
+            detail={member.email}
+            trailing={<MemberPill member={member} />}
+            onPress={() => setSelectedMember(member)}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon="people-outline"
+            title="Nobody matches"
+            message="Check the spelling, or invite them."
+          />
+        }
+      />
+      {isInviting && <InviteDialog onClose={() => setIsInviting(false)} />}
+      {selectedMember && (
+        <MemberDialog member={selectedMember} onClose={() => setSelectedMember(null)} />
+      )}
+    </>
+  );
+}
+
+export default function MembersScreen() {
+  const user = useUser();
+  if (user.role === 'admin') return <MemberList userId={user.id} />;
+  return (
+    <Screen title="Members" narrow>
+      <EmptyState
+        icon="lock-closed-outline"
+        tone="quiet"
+        title="For admins only"
+        message="Ask an admin of your account to add or remove people."
+      />
+    </Screen>
+  );
+}

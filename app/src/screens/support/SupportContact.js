@@ -1,0 +1,44 @@
+import { openURL } from 'expo-linking';
+import Card from '../../components/Card';
+import MenuRow from '../../components/MenuRow';
+import QueryState from '../../components/QueryState';
+import useApiQuery from '../../hooks/useApiQuery';
+import { showToast } from '../../stores/toast';
+
+/** `openURL` rejects on a device without a phone or mail app. */
+async function openContactUrl(url) {
+  try {
+    await openURL(url);
+  } catch {
+    showToast('This device has no app for that. Send a message below.', { tone: 'error' });
+  }
+}
+
+export default function SupportContact() {
+  const query = useApiQuery('/support');
+  return (
+    <QueryState query={query}>
+      {({ phone, email, hours }) => (
+        <Card rows>
+          {phone && (
+            <MenuRow
+              role="link"
+              icon="call-outline"
+              title="Call us"
+              detail={phone}
+              onPress={() => openContactUrl(`tel:${phone.replace(/[^\w+]/g, '')}`)}
+            />
+          )}
+          <MenuRow
+            role="link"
+            icon="mail-outline"
+            title="Email us"
+            detail={email}
+            onPress={() => openContactUrl(`mailto:${email}`)}
+          />
+          <MenuRow icon="time-outline" title="Hours" detail={hours} />
+        </Card>
+      )}
+    </QueryState>
+  );
+}
