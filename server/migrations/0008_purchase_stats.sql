@@ -29,5 +29,6 @@ CREATE TABLE recent_views (
   skus text[] NOT NULL
 ) WITH (fillfactor = 70);
 
-CREATE INDEX orders_recently_placed_by_user ON orders (user_id, placed_at DESC)
-  WHERE status IN ('placed', 'shipped', 'delivered');
+-- Hash order makes any prefix of this index a sample of the deals of the whole catalog.
+CREATE INDEX products_featured_sample ON products (hashint4(id))
+  WHERE featured_discount_pct > 0 AND NOT discontinued;
