@@ -1,5 +1,5 @@
 const express = require('express');
-const { oneOf, text } = require('@keyway/rules/fields');
+const { oneOf } = require('@keyway/rules/fields');
 const { quoteForm } = require('@keyway/rules/forms/quote');
 const { LINE_OPS } = require('@keyway/rules/lines');
 const { QUOTE_STATUSES } = require('@keyway/rules/quotes');
@@ -15,15 +15,12 @@ const {
   updateDraft,
 } = require('../services/quotes/drafts');
 const { countQuotesByStatus, getQuote, getQuotesPage } = require('../services/quotes/read');
+const { cursorField } = require('../utils/number-paging');
 const { reply } = require('../utils/reply');
 
 const pageForm = {
   status: oneOf('Status', QUOTE_STATUSES, { optional: true }),
-  cursor: text('Cursor', {
-    optional: true,
-    pattern: /^\d{1,15}$/,
-    message: 'Cursor is not valid.',
-  }),
+  cursor: cursorField,
 };
 const validateDraft = validate(inBody(quoteForm, { partial: true }), createLinesChain('lines'));
 

@@ -26,11 +26,11 @@ export default function createCachedQuery(storeName, path) {
   registerSyncTask(() => queryClient.fetchQuery(queryOptions));
 
   return function useCachedQuery(options) {
-    const { data, error, isFetching, refetch } = useQuery({
+    const { data, error, isFetching, isSuccess, refetch } = useQuery({
       ...queryOptions,
       subscribed: useIsFocused(),
       ...options,
     });
-    return { data: data ?? useCache.getState().data, error, isFetching, refetch };
+    return { data: data ?? useCache.getState().data, error, isFetching, isSuccess, refetch };
   };
 }

@@ -1,9 +1,8 @@
 const { totalsOf } = require('@keyway/rules/price');
 const { QUOTE_STATUSES } = require('@keyway/rules/quotes');
 const { notFound } = require('../../utils/app-error');
+const { PAGE_QUERY_LIMIT, getUpperBound, toPage } = require('../../utils/number-paging');
 const { productRowSql, toProductRow } = require('../product-rows');
-
-const PAGE_SIZE = 25;
 
 const QUOTE_COLUMNS_SQL = `
   q.id, q.number, q.account_id, q.created_by, get_quote_status(q.status, q.expires_at) AS status,
@@ -49,7 +48,7 @@ async function lockQuote(tx, accountId, quoteId) {
 }
 
 /** A page of quote summaries, newest first. `cursor` is the last number of the previous page. */
-async function getQuotesPage(db, accountId, { status, cursor, pageSize = PAGE_SIZE }) {
+async function getQuotesPage(db, accountId, { status, cursor }) {
   const rows = await db.all(
     `SELECT ${QUOTE_COLUMNS_SQL}, totals.*,
             (SELECT ${PRODUCT_SQL} FROM quote_lines l WHERE l.quote_id = q.id
@@ -58,20 +57,20 @@ async function getQuotesPage(db, accountId, { status, cursor, pageSize = PAGE_SI
        SELECT * FROM quotes
        WHERE account_id = $1 AND number < $2
          AND ($3::text IS NULL OR get_quote_status(status, expires_at) = $3)
-       ORDER BY number DESC LIMIT $4
+       ORDER BY number DESC LIMIT ${PAGE_QUERY_LIMIT}
      ) q
      CROSS JOIN LATERAL (
        SELECT count(*) AS line_count, sum(l.qty::bigint * ${RELEASED_PRICE_SQL}) AS quoted_total_cents
        FROM quote_lines l WHERE l.quote_id = q.id
      ) totals
      ORDER BY q.number DESC`,
-    [accountId, cursor ?? Number.MAX_SAFE_INTEGER, status, pageSize + 1],
+    [accountId, getUpperBound(cursor), status],
   );
-  const items = rows.slice(0, pageSize).map((row) => ({
+  const summaries = rows.map((row) => ({
     ...row,
     firstProduct: row.firstProduct && toProductRow(row.firstProduct),
   }));
-  return { items, nextCursor: rows.length > pageSize ? String(items.at(-1).number) : null };
+  return toPage(summaries);
 }
 
 /** The account's number of quotes in each status, zero included. */

@@ -1,0 +1,48 @@
+import { StyleSheet, View } from 'react-native';
+import { formatCount } from '@keyway/rules/format';
+import AddButton from '../../components/AddButton';
+import Card from '../../components/Card';
+import PartNumbers from '../../components/PartNumbers';
+import Picture from '../../components/Picture';
+import Price from '../../components/Price';
+import StockLevel from '../../components/StockLevel';
+import Text from '../../components/Text';
+import Touchable from '../../components/Touchable';
+import { Radius, Space } from '../../constants/theme';
+import useProductLink from '../../hooks/useProductLink';
+
+/** A product in a strip. `reason` says why it is shown, and `qty` is what its button adds. */
+export default function ProductCard({ product, reason, qty, showsImage, style }) {
+  const link = useProductLink(product);
+  return (
+    <Card style={[styles.card, style]}>
+      <Touchable {...link} style={styles.link} hoverStyle={null}>
+        {({ hovered }) => (
+          <>
+            {showsImage && <Picture url={product.thumbnailUrl} size={124} style={styles.image} />}
+            {Boolean(reason) && (
+              <Text variant="tiny" color="brand" numberOfLines={2}>
+                {reason}
+              </Text>
+            )}
+            <Text variant="small" strong numberOfLines={3} color={hovered ? 'brand' : 'text'}>
+              {product.name}
+            </Text>
+            <PartNumbers product={{ sku: product.sku }} numberOfLines={1} />
+            <View style={styles.spacer} />
+            <Price product={product} />
+            <StockLevel product={product} wanted={qty} />
+          </>
+        )}
+      </Touchable>
+      <AddButton product={product} qty={qty} title={qty ? `Add ${formatCount(qty)}` : 'Add'} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, padding: 12, gap: Space.sm },
+  link: { flexGrow: 1, gap: 2, borderRadius: Radius.sm },
+  image: { alignSelf: 'center', marginBottom: Space.xs },
+  spacer: { flexGrow: 1 },
+});
