@@ -14,6 +14,7 @@ import { Radius, Space } from '../../constants/theme';
 import useGo from '../../hooks/useGo';
 import useIsDesktop from '../../hooks/useIsDesktop';
 import useProductLink from '../../hooks/useProductLink';
+import Grid from './Grid';
 import { getReorderQty } from './reorderQty';
 
 function FrequentCard({ item }) {

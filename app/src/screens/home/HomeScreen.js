@@ -6,7 +6,6 @@ import useIsDesktop from '../../hooks/useIsDesktop';
 import useOnline from '../../hooks/useOnline';
 import { useUser } from '../../stores/session';
 import SearchBox from '../catalog/SearchBox';
-import SearchOverlay from '../catalog/SearchOverlay';
 import HomeSections from './HomeSections';
 import Shortcuts from './Shortcuts';
 
@@ -38,7 +37,6 @@ export default function HomeScreen() {
     <Screen
       title="Home"
       header={isDesktop ? <Greeting /> : <SearchBox />}
-      overlay={<SearchOverlay />}
       onRefresh={query.refetch}
     >
       {!isDesktop && <Shortcuts />}

@@ -18,7 +18,6 @@ function QuotesRow({ counts: { priced, submitted, draft } }) {
         tone="success"
         title={`${plural(priced, 'quote')} ready to order`}
         detail={openSummary || 'Order before the prices expire'}
-        style={styles.fill}
         onPress={() => go('Quotes', { status: 'priced' })}
       />
     );
@@ -28,7 +27,6 @@ function QuotesRow({ counts: { priced, submitted, draft } }) {
       icon="document-text-outline"
       title={openSummary ? 'Your quotes' : 'Buying in volume?'}
       detail={openSummary || 'Ask our sales desk for a quote'}
-      style={styles.fill}
       onPress={() => go('Quotes')}
     />
   );
@@ -47,7 +45,6 @@ function LatestOrderRow({ order }) {
         icon="barcode-outline"
         title="Restock by scanning"
         detail="Scan a bin label or a catalog number"
-        style={styles.fill}
         onPress={() => go('Scan')}
       />
     );
@@ -57,7 +54,6 @@ function LatestOrderRow({ order }) {
       icon="cube-outline"
       title={`Order ${order.number} ${order.status}`}
       detail={`${describeOrder(order)} · ${formatMoney(order.totalCents)}`}
-      style={styles.fill}
       onPress={() => go('Order', { id: order.id })}
     />
   );
@@ -65,11 +61,11 @@ function LatestOrderRow({ order }) {
 
 export default function StatusCard({ quoteCounts, latestOrder }) {
   return (
-    <Card rows style={styles.fill}>
+    <Card rows style={styles.card}>
       <QuotesRow counts={quoteCounts} />
       <LatestOrderRow order={latestOrder} />
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ fill: { flexGrow: 1 } });
+const styles = StyleSheet.create({ card: { flexGrow: 1, justifyContent: 'space-evenly' } });
