@@ -2,6 +2,7 @@ const express = require('express');
 const { text } = require('@keyway/rules/fields');
 const { MAX_SKU_CHARS } = require('@keyway/rules/limits');
 const { getProduct } = require('../services/catalog/products');
+const { findOtherSizes } = require('../services/search/other-sizes');
 const { notFound } = require('../utils/app-error');
 const { reply } = require('../utils/reply');
 const createProductSearchRouter = require('./products/search');
@@ -22,6 +23,12 @@ module.exports = function createProductRouter(dependencies) {
     const product = await getProduct(dependencies, req.user, req.params.sku);
     dependencies.views.recordView(req.user.id, product.sku);
     reply(res, product);
+  });
+
+  // Separate from the product, because it takes four queries and the page shows it last.
+  router.get('/:sku/sizes', async (req, res) => {
+    const items = await findOtherSizes(dependencies.db, req.user.accountId, req.params.sku);
+    reply(res, { items, nextCursor: null });
   });
 
   return router;

@@ -100,6 +100,14 @@ describe('catalog routes', () => {
       assert.equal((await getData(`/products/${encodeURIComponent('N 1/4#2')}`)).name, 'Hex Nut');
     });
 
+    test('lists the sizes of the family in numeric order under /sizes', async () => {
+      const { items } = await getData('/products/CS-100/sizes');
+      assert.deepEqual(
+        items.map(({ sku }) => sku),
+        ['CS-050', 'CS-100'],
+      );
+    });
+
     test('records the view', async () => {
       const viewer = await keyway.addUser();
       await getData('/products/SEAL1', viewer);

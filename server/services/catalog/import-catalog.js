@@ -14,7 +14,7 @@ const { parseCells, storeRecordImages } = require('./import/row-parser');
 const { loadSpellings } = require('./import/spellings');
 const staging = require('./import/staging');
 const { insertCategories, refreshCategorySummaries } = require('./import/write-categories');
-const { countNewProducts, writeProducts } = require('./import/write-products');
+const { countNewProducts, insertProducts, updateProducts } = require('./import/write-products');
 const stock = require('./import/write-stock');
 
 const CATEGORY_SUMMARY_FIELDS = ['categoryPath', 'discontinued', 'imageUrls'];
@@ -45,7 +45,8 @@ async function stageDefaults(tx, defaults, { spellings, storeImage }) {
 async function writeCatalog(tx, { columns, spellings, onProgress }) {
   onProgress({ phase: 'writing' });
   await insertCategories(tx);
-  const { newCount, updatedCount } = await writeProducts(tx, columns);
+  const updatedCount = await updateProducts(tx, columns);
+  const newCount = await insertProducts(tx);
   if (newCount >= LARGE_IMPORT_ROWS) {
     await tx.run(
       'ANALYZE products (id, sku, sku_key, mfr_part_key, gtin, category_id), categories',

@@ -12,6 +12,16 @@ async function writeCatalogFile(keyway, content) {
   return filePath;
 }
 
+/** Imports the file content `csv`. Returns the importer's summary together with `skippedRows`. */
+async function importCsv(keyway, csv, options) {
+  const skippedRows = [];
+  const summary = await importCatalog(keyway.dependencies, await writeCatalogFile(keyway, csv), {
+    onSkippedRow: (row) => skippedRows.push(row),
+    ...options,
+  });
+  return { ...summary, skippedRows };
+}
+
 /**
  * Imports `rows` through the real importer, and fails if any is skipped. Keys are catalog file
  * headings: `{ sku, name, listPrice: '40.00', categoryPath: 'A > B', 'spec:Length': '2"' }`.
@@ -21,13 +31,11 @@ async function writeCatalogFile(keyway, content) {
 async function importProducts(keyway, rows) {
   const columns = [...new Set(rows.flatMap(Object.keys))];
   const csv = stringify(rows, { header: true, columns, cast: { boolean: String } });
-  const skippedRows = [];
-  const summary = await importCatalog(keyway.dependencies, await writeCatalogFile(keyway, csv), {
+  const summary = await importCsv(keyway, csv, {
     defaults: { listPrice: '10.00', stockQty: '1000' },
-    onSkippedRow: (row) => skippedRows.push(row),
   });
-  assert.deepEqual(skippedRows, []);
+  assert.deepEqual(summary.skippedRows, []);
   return summary;
 }
 
-module.exports = { importProducts, writeCatalogFile };
+module.exports = { importCsv, importProducts, writeCatalogFile };

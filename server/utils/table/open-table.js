@@ -1,7 +1,7 @@
 const { stripVTControlCharacters } = require('node:util');
 const { CsvError } = require('csv-parse');
 const { invalid } = require('../app-error');
-const { getEncoding, isXlsx, readCsvRows, readSample, readXlsxRows } = require('./raw-rows');
+const { getEncoding, isXlsx, readCsvRows, readSample, readXlsxSheets } = require('./raw-rows');
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_HEADER_LINE = 30;
@@ -40,15 +40,14 @@ function normalizeRow(cells) {
   return { lineBreakCount, error };
 }
 
-/** Yields `{ line, cells, error }` for each non-empty row. XLSX sources have no `csvOptions`. */
-async function* readRows(source, csvOptions) {
-  const rawRows = csvOptions ? readCsvRows(source, csvOptions) : readXlsxRows(source);
+/** Yields `{ line, cells, error }` for each non-empty row. A CSV row can span several lines. */
+async function* numberRows(rawRows, { isCsv }) {
   let line = 1;
   try {
     for await (const cells of rawRows) {
       const { lineBreakCount, error } = normalizeRow(cells);
       if (cells.some(Boolean)) yield { line, cells, error };
-      line += csvOptions ? 1 + lineBreakCount : 1;
+      line += isCsv ? 1 + lineBreakCount : 1;
     }
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
@@ -77,11 +76,36 @@ async function detectDelimiter(sample, encoding, isHeader) {
   const candidates = [];
   for (const delimiter of DELIMITERS) {
     const options = { delimiter, encoding, to: MAX_HEADER_LINE, skip_records_with_error: true };
-    const { isFound, headings } = await findHeader(readRows(sample, options), isHeader);
+    const rows = numberRows(readCsvRows(sample, options), { isCsv: true });
+    const { isFound, headings } = await findHeader(rows, isHeader);
     candidates.push({ delimiter, isFound, columnCount: headings.length });
   }
   candidates.sort((a, b) => b.isFound - a.isFound || b.columnCount - a.columnCount);
   return candidates[0].delimiter;
+}
+
+async function openCsv(source, sample, isHeader) {
+  const encoding = getEncoding(sample);
+  const delimiter = await detectDelimiter(sample, encoding, isHeader);
+  return {
+    delimiter,
+    rows: numberRows(readCsvRows(source, { delimiter, encoding }), { isCsv: true }),
+  };
+}
+
+/** Opens the one worksheet that has a header, or the first if none has. */
+async function openXlsx(source, isHeader) {
+  const sheets = await readXlsxSheets(source);
+  const tableSheets = sheets.filter(({ rows }) => rows.slice(0, MAX_HEADER_LINE).some(isHeader));
+  if (tableSheets.length > 1) {
+    const sheetNames = tableSheets.map(({ name }) => name).join(', ');
+    throw invalid(
+      'file',
+      `Several sheets hold a table (${sheetNames}). Save each as its own file.`,
+    );
+  }
+  const sheet = tableSheets[0] ?? sheets[0];
+  return { delimiter: null, rows: numberRows(sheet?.rows ?? [], { isCsv: false }) };
 }
 
 /** A value beyond the last heading means that an unquoted delimiter has shifted the cells. */
@@ -105,9 +129,9 @@ async function* flagShiftedRows(rows, columnCount) {
  */
 async function openTable(source, { isHeader, missingHeaderMessage }) {
   const sample = await readSample(source);
-  const encoding = getEncoding(sample);
-  const delimiter = isXlsx(sample) ? null : await detectDelimiter(sample, encoding, isHeader);
-  const rows = readRows(source, delimiter ? { delimiter, encoding } : null);
+  const { delimiter, rows } = isXlsx(sample)
+    ? await openXlsx(source, isHeader)
+    : await openCsv(source, sample, isHeader);
 
   const { isFound, headings } = await findHeader(rows, isHeader);
   if (!isFound) {

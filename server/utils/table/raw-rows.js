@@ -3,7 +3,7 @@ const fs = require('node:fs');
 const { Readable, pipeline } = require('node:stream');
 const { buffer: readStream } = require('node:stream/consumers');
 const { parse } = require('csv-parse');
-const { readSheet } = require('read-excel-file/node');
+const { default: readWorkbook } = require('read-excel-file/node');
 const { invalid } = require('../app-error');
 
 const SAMPLE_BYTES = 64 * 1024;
@@ -33,15 +33,17 @@ function formatXlsxCell(value) {
   return String(value);
 }
 
-/** Yields the rows of the first worksheet. The whole workbook is loaded into memory. */
-async function* readXlsxRows(source) {
-  let rows;
+/** Returns `[{ name, rows }]`. The whole workbook is loaded into memory. */
+async function readXlsxSheets(source) {
   try {
-    rows = await readSheet(source);
+    const sheets = await readWorkbook(source);
+    return sheets.map(({ sheet, data }) => ({
+      name: sheet,
+      rows: data.map((row) => row.map(formatXlsxCell)),
+    }));
   } catch {
     throw invalid('file', 'The file is not a readable XLSX workbook. Save it as XLSX or CSV.');
   }
-  for (const row of rows) yield row.map(formatXlsxCell);
 }
 
 /** Returns a stream of rows. Empty lines are kept, so that the caller can count line numbers. */
@@ -63,4 +65,4 @@ function readCsvRows(source, { encoding, ...options }) {
   return pipeline(input, parser, () => {});
 }
 
-module.exports = { readSample, isXlsx, getEncoding, readXlsxRows, readCsvRows };
+module.exports = { readSample, isXlsx, getEncoding, readXlsxSheets, readCsvRows };

@@ -35,7 +35,8 @@ const parseSpecValue = parsers.createTextParser(500);
 
 /** Returns the field that a `--map` or `--default` option names. */
 function getField(name) {
-  const specName = SPEC_HEADING.exec(name)?.[1];
+  // A spec filter is written as Name:Value, so a name cannot contain a colon.
+  const specName = SPEC_HEADING.exec(name)?.[1].replace(/ ?: ?/g, ' ').trim();
   if (specName) return { name: `spec:${specName}`, specName, parse: parseSpecValue };
 
   const field = FIELDS.find((candidate) => toHeadingKey(candidate.name) === toHeadingKey(name));

@@ -34,6 +34,10 @@ const COLUMN_TYPES = {
 };
 const COLUMN_NAMES = Object.keys(COLUMN_TYPES);
 
+/** SQL condition: the staged row aliased `s` is valid, and its SKU is not in the catalog. */
+const IS_NEW_PRODUCT_SQL =
+  's.error IS NULL AND NOT EXISTS (SELECT FROM products p WHERE p.sku = s.sku)';
+
 // Cells contain no control characters, so only the backslash needs escaping for COPY, and a JSON
 // string is also a valid element of an array literal.
 const escapeCopyText = (text) => text.replaceAll('\\', '\\\\');
@@ -105,9 +109,8 @@ async function validateStagedRows(tx) {
        CASE WHEN coalesce(s.name, d.name) IS NULL THEN 'a name' END,
        CASE WHEN coalesce(s.list_price_cents, d.list_price_cents) IS NULL THEN 'a listPrice' END))
      FROM staged_defaults d
-     WHERE s.error IS NULL
-       AND (coalesce(s.name, d.name) IS NULL OR coalesce(s.list_price_cents, d.list_price_cents) IS NULL)
-       AND NOT EXISTS (SELECT FROM products p WHERE p.sku = s.sku)`,
+     WHERE ${IS_NEW_PRODUCT_SQL}
+       AND (coalesce(s.name, d.name) IS NULL OR coalesce(s.list_price_cents, d.list_price_cents) IS NULL)`,
   );
   await tx.run(
     `UPDATE staged_products s
@@ -140,4 +143,10 @@ async function reportSkippedRows(tx, onSkippedRow) {
   return counts;
 }
 
-module.exports = { createStagingTable, stageRows, validateStagedRows, reportSkippedRows };
+module.exports = {
+  IS_NEW_PRODUCT_SQL,
+  createStagingTable,
+  stageRows,
+  validateStagedRows,
+  reportSkippedRows,
+};

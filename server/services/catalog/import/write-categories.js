@@ -1,3 +1,5 @@
+const { IS_NEW_PRODUCT_SQL } = require('./staging');
+
 // Products without a category path go here, so that they stay browsable.
 const UNCATEGORIZED_PATH_SQL = "ARRAY['Other products']";
 
@@ -9,11 +11,7 @@ async function insertCategories(tx) {
        WHERE error IS NULL AND category_path IS NOT NULL
        UNION
        SELECT coalesce(category_path, ${UNCATEGORIZED_PATH_SQL}) FROM staged_defaults
-       WHERE 0 < (
-         SELECT count(*) FROM staged_products s
-         WHERE s.error IS NULL AND s.category_path IS NULL
-           AND NOT EXISTS (SELECT FROM products p WHERE p.sku = s.sku)
-       )
+       WHERE 0 < (SELECT count(*) FROM staged_products s WHERE s.category_path IS NULL AND ${IS_NEW_PRODUCT_SQL})
      )
      INSERT INTO categories (path, name, level)
      SELECT DISTINCT u.path[:depth], u.path[depth], depth

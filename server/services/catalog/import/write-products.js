@@ -1,4 +1,5 @@
 // Writes the valid rows of `staged_products` to `products`.
+const { IS_NEW_PRODUCT_SQL } = require('./staging');
 const { UNCATEGORIZED_PATH_SQL } = require('./write-categories');
 
 // For each column of `products`: its SQL value when the cell is blank. With `keepIfBlank`, that
@@ -54,13 +55,9 @@ async function updateProducts(tx, columns) {
   const oldValues = `ROW(${columnNames.map((column) => `p.${column}`)})`;
   const newValues = `ROW(${[...assignments.values()]})`;
   return tx.run(
-    `WITH updated AS (
-       UPDATE products p SET (${columnNames}) = ${newValues}
-       FROM staged_products s LEFT JOIN categories c ON c.path = s.category_path
-       WHERE p.sku = s.sku AND s.error IS NULL AND ${oldValues} IS DISTINCT FROM ${newValues}
-       RETURNING p.id
-     )
-     INSERT INTO changed_products SELECT id, false FROM updated`,
+    `UPDATE products p SET (${columnNames}) = ${newValues}
+     FROM staged_products s LEFT JOIN categories c ON c.path = s.category_path
+     WHERE p.sku = s.sku AND s.error IS NULL AND ${oldValues} IS DISTINCT FROM ${newValues}`,
   );
 }
 
@@ -70,35 +67,21 @@ function insertProducts(tx) {
     ([column, { blankValue }]) => `coalesce(s.${column}, d.${column}, ${blankValue})`,
   );
   return tx.run(
-    `WITH inserted AS (
-       INSERT INTO products (sku, sku_key, category_id, specs, ${Object.keys(PRODUCT_COLUMNS)})
-       SELECT s.sku, s.sku_key, c.id, coalesce(d.specs || s.specs, s.specs, d.specs, '{}'), ${values}
-       FROM staged_products s
-       CROSS JOIN staged_defaults d
-       JOIN categories c ON c.path = coalesce(s.category_path, d.category_path, ${UNCATEGORIZED_PATH_SQL})
-       WHERE s.error IS NULL AND NOT EXISTS (SELECT FROM products p WHERE p.sku = s.sku)
-       ORDER BY s.line
-       RETURNING id
-     )
-     INSERT INTO changed_products SELECT id, true FROM inserted`,
+    `INSERT INTO products (sku, sku_key, category_id, specs, ${Object.keys(PRODUCT_COLUMNS)})
+     SELECT s.sku, s.sku_key, c.id, coalesce(d.specs || s.specs, s.specs, d.specs, '{}'), ${values}
+     FROM staged_products s
+     CROSS JOIN staged_defaults d
+     JOIN categories c ON c.path = coalesce(s.category_path, d.category_path, ${UNCATEGORIZED_PATH_SQL})
+     WHERE ${IS_NEW_PRODUCT_SQL}
+     ORDER BY s.line`,
   );
-}
-
-/** Also creates the temporary table `changed_products`, from which the search index is updated. */
-async function writeProducts(tx, columns) {
-  await tx.run('CREATE TEMP TABLE changed_products (id integer, is_new boolean) ON COMMIT DROP');
-  const updatedCount = await updateProducts(tx, columns);
-  const newCount = await insertProducts(tx);
-  await tx.run('ANALYZE changed_products');
-  return { newCount, updatedCount };
 }
 
 async function countNewProducts(tx) {
   const { count } = await tx.one(
-    `SELECT count(*) FROM staged_products s
-     WHERE s.error IS NULL AND NOT EXISTS (SELECT FROM products p WHERE p.sku = s.sku)`,
+    `SELECT count(*) FROM staged_products s WHERE ${IS_NEW_PRODUCT_SQL}`,
   );
   return count;
 }
 
-module.exports = { writeProducts, countNewProducts };
+module.exports = { updateProducts, insertProducts, countNewProducts };

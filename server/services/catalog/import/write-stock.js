@@ -21,7 +21,7 @@ async function insertNewProductStock(tx) {
     `INSERT INTO stock (product_id, qty)
      SELECT p.id, coalesce(s.stock_qty, (SELECT stock_qty FROM staged_defaults), 0)
      FROM staged_products s JOIN products p USING (sku)
-     WHERE s.error IS NULL AND p.id IN (SELECT id FROM changed_products WHERE is_new)
+     WHERE s.error IS NULL AND NOT EXISTS (SELECT FROM stock WHERE product_id = p.id)
      ORDER BY p.id`,
   );
 }
