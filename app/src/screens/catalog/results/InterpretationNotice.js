@@ -1,0 +1,28 @@
+import Notice from '../../../components/Notice';
+
+const quoteText = (text) => `“${text}”`;
+
+/** States which words of the query were corrected, and which the results do not match. */
+export default function InterpretationNotice({ results }) {
+  if (!results?.interpretation || results.items.length === 0) return null;
+  const { corrections, correctedQuery, droppedWords, isNearest } = results.interpretation;
+  if (corrections.length === 0 && !isNearest) return null;
+
+  const sentences = corrections.map(
+    ({ from, to }) => `Changed ${quoteText(from)} to ${quoteText(to)}.`,
+  );
+  if (droppedWords.length > 0)
+    sentences.push(`Left out ${droppedWords.map(quoteText).join(', ')}.`);
+
+  return (
+    <Notice
+      tone={isNearest ? 'warning' : 'brand'}
+      title={
+        isNearest
+          ? 'No exact match. These are the closest.'
+          : `Showing results for ${quoteText(correctedQuery)}`
+      }
+      message={sentences.join(' ')}
+    />
+  );
+}

@@ -1,0 +1,66 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { formatMoney, formatUnit, plural } from '@keyway/rules/format';
+import { apiQuery } from '../../../hooks/useApiQuery';
+import useDebounced from '../../../hooks/useDebounced';
+import useGo from '../../../hooks/useGo';
+import { rememberProduct } from '../../../hooks/useProductLink';
+import { dismissSearchInput, useSearchInput } from './searchInput';
+import useSubmitSearch from './useSubmitSearch';
+
+const DEBOUNCE_MS = 80;
+const NO_SUGGESTIONS = { recent: [], phrases: [], categories: [], products: [] };
+
+/**
+ * Returns the options for the text in the search box, each `{ key, title, onSelect }` with an `icon`
+ * or a `thumbnailUrl`. Responses are cached by their text, so a slow one never replaces a newer one.
+ */
+export default function useSuggestions() {
+  const go = useGo();
+  const submitSearch = useSubmitSearch();
+  const { draft, isOpen } = useSearchInput();
+  const q = useDebounced(draft?.trim() ?? '', DEBOUNCE_MS);
+  const { data = NO_SUGGESTIONS } = useQuery({
+    ...apiQuery('/suggestions', { q }),
+    enabled: isOpen,
+    placeholderData: keepPreviousData,
+  });
+
+  function openScreen(name, params) {
+    dismissSearchInput();
+    go(name, params);
+  }
+
+  const toPhraseOption = (phrase) => ({
+    key: `phrase:${phrase}`,
+    icon: data.recent.includes(phrase) ? 'time-outline' : 'search-outline',
+    title: phrase,
+    onSelect: () => submitSearch(phrase),
+  });
+
+  const toCategoryOption = ({ id, name, path, count }) => ({
+    key: `category:${id}`,
+    icon: 'grid-outline',
+    title: name,
+    detail: `${path.length > 1 ? `In ${path[0]}` : 'Category'} · ${plural(count, 'product')}`,
+    onSelect: () => openScreen('Categories', { id: String(id) }),
+  });
+
+  const toProductOption = (product) => ({
+    key: `product:${product.sku}`,
+    thumbnailUrl: product.thumbnailUrl,
+    title: product.name,
+    detail: product.discontinued
+      ? `SKU ${product.sku} · No longer available`
+      : `SKU ${product.sku} · ${formatMoney(product.priceCents)} ${formatUnit(product.uom)}`,
+    onSelect: () => {
+      rememberProduct(product);
+      openScreen('Product', { sku: product.sku });
+    },
+  });
+
+  return [
+    ...[...new Set([...data.recent, ...data.phrases])].map(toPhraseOption),
+    ...data.categories.map(toCategoryOption),
+    ...data.products.map(toProductOption),
+  ];
+}
