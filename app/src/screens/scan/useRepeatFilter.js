@@ -1,0 +1,33 @@
+import { useCallback, useEffect, useRef } from 'react';
+
+const TICK_MS = 250;
+const ABSENCE_TICKS = 6;
+
+/**
+ * The camera reports a code for every frame that shows it. This returns a stable function for those
+ * reports, which calls `onCode(code)` only if `code` has been out of view for about 1.5 seconds.
+ * Absence is counted in timer ticks, so a stalled JavaScript thread is not mistaken for it.
+ */
+export default function useRepeatFilter(onCode) {
+  const tickCount = useRef(0);
+  const lastSeenTicks = useRef(new Map());
+  // On the web, expo-camera keeps the first handler that it is given.
+  const latestOnCode = useRef(onCode);
+
+  useEffect(() => {
+    latestOnCode.current = onCode;
+  }, [onCode]);
+
+  useEffect(() => {
+    const timer = setInterval(() => {
+      tickCount.current += 1;
+    }, TICK_MS);
+    return () => clearInterval(timer);
+  }, []);
+
+  return useCallback((code) => {
+    const lastSeenTick = lastSeenTicks.current.get(code) ?? -Infinity;
+    lastSeenTicks.current.set(code, tickCount.current);
+    if (tickCount.current - lastSeenTick >= ABSENCE_TICKS) latestOnCode.current?.(code);
+  }, []);
+}
