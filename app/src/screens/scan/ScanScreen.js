@@ -5,6 +5,7 @@ import { plural } from '@keyway/rules/format';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Column from '../../components/Column';
+import { LINE_COLUMNS } from '../../components/LineControls';
 import LinesHeading from '../../components/LinesHeading';
 import ListScreen from '../../components/ListScreen';
 import Notice from '../../components/Notice';
@@ -19,7 +20,7 @@ import { assignScans, recordScan } from '../../stores/scans';
 import { clearTally, sendTallyToCart, useScanTally } from '../../stores/scanTally';
 import { useUser } from '../../stores/session';
 import BinLabelDialog from '../binLabels/BinLabelDialog';
-import CartLine, { CART_COLUMNS } from '../cart/CartLine';
+import CartLine from '../cart/CartLine';
 import CameraPanel from './CameraPanel';
 import CodeInput from './CodeInput';
 import HandheldScannerListener from './HandheldScannerListener';
@@ -27,6 +28,7 @@ import { SCAN_MODES, findScanMode } from './modes';
 import TallyBar from './TallyBar';
 import TallyLine from './TallyLine';
 import UnresolvedScans from './UnresolvedScans';
+import useScanEntries from './useScanEntries';
 import useScanFeedback, { confirmCodeRead } from './useScanFeedback';
 
 const cacheRefreshQuery = {
@@ -116,7 +118,7 @@ export default function ScanScreen({ navigation, route }) {
         aside={isDesktop && controls}
         items={entries}
         keyOf={(entry) => entry.key}
-        heading={<LinesHeading columns={CART_COLUMNS} />}
+        heading={<LinesHeading columns={LINE_COLUMNS} />}
         renderItem={renderEntry}
         empty={<Notice icon="barcode-outline" title="Ready to scan" message={mode.emptyMessage} />}
         bottom={

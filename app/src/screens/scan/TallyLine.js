@@ -1,12 +1,10 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
-import { formatCount, formatMoney } from '@keyway/rules/format';
+import { formatCount } from '@keyway/rules/format';
 import Column from '../../components/Column';
 import Icon from '../../components/Icon';
-import IconButton from '../../components/IconButton';
+import LineControls from '../../components/LineControls';
 import ProductRow from '../../components/ProductRow';
 import Row from '../../components/Row';
-import Stepper from '../../components/Stepper';
 import Text from '../../components/Text';
 import { useCart } from '../../stores/cart';
 import { usePartOnOrder } from '../../stores/partsOnOrder';
@@ -17,7 +15,6 @@ import {
   setTallyQty,
 } from '../../stores/scanTally';
 import { showToast } from '../../stores/toast';
-import { CART_COLUMNS } from '../cart/CartLine';
 
 function Note({ icon, color, text }) {
   return (
@@ -66,25 +63,14 @@ function TallyLine({ line }) {
   }
 
   const controls = (
-    <>
-      <Row gap="xs">
-        <Stepper
-          name={product.name}
-          value={qty}
-          packQty={product.packQty}
-          onChange={(newQty) => setTallyQty(product.sku, newQty)}
-        />
-        <IconButton
-          icon="trash-outline"
-          color="quiet"
-          label={`Remove ${product.name}`}
-          onPress={handleRemove}
-        />
-      </Row>
-      <Text variant="heading" style={styles.total}>
-        {formatMoney(qty * product.priceCents)}
-      </Text>
-    </>
+    <LineControls
+      product={product}
+      qty={qty}
+      unitPriceCents={product.priceCents}
+      isEditable
+      onChangeQty={(newQty) => setTallyQty(product.sku, newQty)}
+      onRemove={handleRemove}
+    />
   );
   // Cached stock levels may be days old, so they are not shown.
   return (
@@ -93,7 +79,3 @@ function TallyLine({ line }) {
 }
 
 export default memo(TallyLine);
-
-const styles = StyleSheet.create({
-  total: { minWidth: CART_COLUMNS[1].width, textAlign: 'right' },
-});

@@ -102,3 +102,5 @@ export default function UnresolvedScans({ scans, onTypeCode, onCreateLabel }) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ entry: { padding: 12 } });
