@@ -1,5 +1,12 @@
-// A department lists families. A family has a `name`, a `category` (levels 2 to 4), a base `price` in
-// dollars, a `draw` function and `axes` of options; each combination of options is one variant.
+// A department lists families. Each combination of a family's options is one variant.
+//
+// name, category   The start of each product name; category levels 2 to 4.
+// axes, price      Lists of options; the price in dollars before their price factors.
+// draw, finish     The drawing function; its finish if no option has one (default: brandColors).
+// specs            Specs that all variants share.
+// uom, packQty     The unit and the order multiple. With isBulk, packQty depends on the price.
+// partNumberSpec   The spec that is also the manufacturer's part number.
+// modelCode        For repair parts, the letters in the equipment's model numbers.
 const DEPARTMENTS = [
   require('./departments/fasteners'),
   require('./departments/hand-tools'),
@@ -61,7 +68,16 @@ const FAMILIES = DEPARTMENTS.flatMap((department) =>
   department.families.map((family) => expandFamily(department, family)),
 );
 
-const ALL_VARIANTS = FAMILIES.flatMap((family) => family.variants);
-const SPEC_NAMES = [...new Set(ALL_VARIANTS.flatMap((variant) => Object.keys(variant.specs)))];
+// The product page lists specs in column order, so dimensions come before these.
+const DESCRIPTIVE_SPEC_NAMES = ['Material', 'Finish', 'Color', 'Drive Style', 'Style', 'Rating'];
+
+function listSpecNames() {
+  const variants = FAMILIES.flatMap((family) => family.variants);
+  const names = new Set(variants.flatMap((variant) => Object.keys(variant.specs)));
+  const dimensionNames = [...names].filter((name) => !DESCRIPTIVE_SPEC_NAMES.includes(name));
+  return [...dimensionNames, ...DESCRIPTIVE_SPEC_NAMES];
+}
+
+const SPEC_NAMES = listSpecNames();
 
 module.exports = { FAMILIES, SPEC_NAMES };

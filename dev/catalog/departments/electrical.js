@@ -78,7 +78,7 @@ module.exports = {
         createOptions('Rating', ['Commercial Grade', 'Industrial Grade', 'Hospital Grade'], {
           priceRatio: 4,
         }),
-        createColorOptions(['Ivory', 'Brown']),
+        createColorOptions(['Ivory', 'White']),
       ],
     },
     {

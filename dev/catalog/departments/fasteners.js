@@ -131,6 +131,22 @@ module.exports = {
       ],
     },
     {
+      name: 'Carriage Bolt',
+      category: 'Screws & Bolts > Bolts > Carriage Bolts',
+      price: 0.15,
+      isBulk: true,
+      draw: drawings.drawCarriageBolt,
+      axes: [
+        joinDimensions(
+          createOptions('Thread Size', ['1/4"-20', '5/16"-18', '3/8"-16', '1/2"-13'], {
+            priceRatio: 3.6,
+          }),
+          createInchOptions('Length', [1, 1.5, 2, 2.5, 3, 4, 6], { priceRatio: 3.4 }),
+        ),
+        OUTDOOR_MATERIALS,
+      ],
+    },
+    {
       name: 'Shoulder Eye Bolt',
       category: 'Screws & Bolts > Bolts > Eye Bolts',
       price: 3.4,

@@ -20,6 +20,10 @@ const PLIER_GRIPS = createOptions(
   ['Dipped Grip', 'Cushion Grip', '1000 V Insulated Grip'],
   { priceRatio: 1.7 },
 );
+const SHANK_LENGTHS = createInchOptions('Length', [3, 4, 6, 8], {
+  priceRatio: 1.5,
+  suffix: 'Shank',
+});
 const HAMMER_HANDLES = createFinishOptions(
   'Handle',
   { Hickory: 'wood', Fiberglass: 'red', Steel: 'chrome' },
@@ -43,6 +47,13 @@ module.exports = {
       category: 'Pliers & Cutters > Pliers > Needle Nose Pliers',
       price: 15,
       draw: drawings.drawLongNosePliers,
+      axes: [createInchOptions('Length', [5, 6, 7, 8], { priceRatio: 1.6 }), PLIER_GRIPS],
+    },
+    {
+      name: 'Diagonal Cutting Pliers',
+      category: 'Pliers & Cutters > Pliers > Diagonal Cutters',
+      price: 16,
+      draw: drawings.drawDiagonalCutters,
       axes: [createInchOptions('Length', [5, 6, 7, 8], { priceRatio: 1.6 }), PLIER_GRIPS],
     },
     {
@@ -113,20 +124,26 @@ module.exports = {
       ],
     },
     {
-      name: 'Screwdriver',
-      category: 'Screwdrivers & Keys > Screwdrivers > General Purpose Screwdrivers',
+      name: 'Phillips Screwdriver',
+      category: 'Screwdrivers & Keys > Screwdrivers > Phillips Screwdrivers',
       price: 5.4,
-      draw: drawings.drawScrewdriver,
+      draw: drawings.drawPhillipsScrewdriver,
       axes: [
-        [
-          ...createOptions('Tip', ['#0', '#1', '#2', '#3'], { priceRatio: 1.6, unit: 'Phillips' }),
-          ...createInchOptions('Tip', createRange(0.125, 0.375, 1 / 16), {
-            priceRatio: 1.8,
-            unit: 'Slotted',
-          }),
-          ...createOptions('Tip', ['#1', '#2'], { priceRatio: 1.2, unit: 'Square' }),
-        ],
-        createInchOptions('Length', [3, 4, 6, 8], { priceRatio: 1.5, suffix: 'Shank' }),
+        createOptions('Tip Size', ['#0', '#1', '#2', '#3'], { priceRatio: 1.6, suffix: 'Tip' }),
+        SHANK_LENGTHS,
+      ],
+    },
+    {
+      name: 'Slotted Screwdriver',
+      category: 'Screwdrivers & Keys > Screwdrivers > Slotted Screwdrivers',
+      price: 5.1,
+      draw: drawings.drawSlottedScrewdriver,
+      axes: [
+        createInchOptions('Tip Size', createRange(0.125, 0.375, 1 / 16), {
+          priceRatio: 1.8,
+          suffix: 'Tip',
+        }),
+        SHANK_LENGTHS,
       ],
     },
     {
@@ -173,6 +190,17 @@ module.exports = {
       axes: [
         createInchOptions('Length', [4, 6, 8, 10, 12, 14], { priceRatio: 3 }),
         createOptions('Cut', ['Bastard Cut', 'Second Cut', 'Smooth Cut'], { priceRatio: 1.2 }),
+      ],
+    },
+    {
+      name: 'Forged C-Clamp',
+      category: 'Clamps & Vises > Clamps > C-Clamps',
+      price: 8.6,
+      draw: drawings.drawCClamp,
+      brandColors: ['red', 'blue'],
+      axes: [
+        createInchOptions('Capacity', [2, 3, 4, 6, 8, 10], { priceRatio: 5, suffix: 'Opening' }),
+        createOptions('Rating', ['Regular Duty', 'Heavy Duty'], { priceRatio: 1.9 }),
       ],
     },
     {

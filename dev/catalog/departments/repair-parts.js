@@ -13,7 +13,7 @@ function createSeriesOptions(equipmentName) {
 
 const PUMP_PART = { brands: ['Hydrell Pumps', 'Marlin & Cole', 'Westerflow'], modelCode: 'CP' };
 const COMPRESSOR_PART = {
-  brands: ['Kestrel Air', 'Ingleby Compressor', 'Dravo-Lind'],
+  brands: ['Kestrel Air', 'Ingleby Compressor', 'Orrin-Lind'],
   modelCode: 'AC',
 };
 const HEATER_PART = { brands: ['Thermund', 'Northaire', 'Caldera Climate'], modelCode: 'UH' };

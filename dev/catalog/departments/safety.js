@@ -6,6 +6,16 @@ const {
   createOptions,
 } = require('../options');
 
+const HARD_HAT_RATINGS = createOptions(
+  'Rating',
+  ['Type 1 Class C', 'Type 1 Class E', 'Type 2 Class E'],
+  { priceRatio: 1.8 },
+);
+const SUSPENSIONS = createOptions(
+  'Style',
+  ['4-Point Pinlock', '4-Point Ratchet', '6-Point Ratchet'],
+  { priceRatio: 1.5, suffix: 'Suspension' },
+);
 const APPAREL_SIZES = createOptions('Size', ['Small', 'Medium', 'Large', 'XL', '2XL']);
 
 module.exports = {
@@ -20,15 +30,18 @@ module.exports = {
       draw: drawings.drawHardHat,
       specs: { Material: 'HDPE' },
       axes: [
-        createOptions('Rating', ['Type 1 Class C', 'Type 1 Class E', 'Type 2 Class E'], {
-          priceRatio: 1.8,
-        }),
-        createOptions('Style', ['4-Point Pinlock', '4-Point Ratchet', '6-Point Ratchet'], {
-          priceRatio: 1.5,
-          suffix: 'Suspension',
-        }),
+        HARD_HAT_RATINGS,
+        SUSPENSIONS,
         createColorOptions(['White', 'Yellow', 'Orange', 'Blue', 'Green']),
       ],
+    },
+    {
+      name: 'Full Brim Hard Hat',
+      category: 'Protective Equipment > Head Protection > Full Brim Hard Hats',
+      price: 24,
+      draw: drawings.drawFullBrimHardHat,
+      specs: { Material: 'HDPE' },
+      axes: [HARD_HAT_RATINGS, SUSPENSIONS, createColorOptions(['White', 'Yellow', 'Orange'])],
     },
     {
       name: 'Wraparound Safety Glasses',
@@ -99,6 +112,17 @@ module.exports = {
         createOptions('Style', ['Hook and Loop', 'Zipper', 'Breakaway'], { priceRatio: 1.7 }),
         createColorOptions(['Lime', 'Orange']),
         APPAREL_SIZES,
+      ],
+    },
+    {
+      name: 'Lockout Padlock',
+      category: 'Facility Safety > Lockout & Tagout > Lockout Padlocks',
+      price: 14,
+      draw: drawings.drawPadlock,
+      axes: [
+        createInchOptions('Height', [1.5, 3], { priceRatio: 1.2, suffix: 'Shackle' }),
+        createOptions('Style', ['Keyed Different', 'Keyed Alike']),
+        createColorOptions(['Red', 'Yellow']),
       ],
     },
     {

@@ -8,6 +8,7 @@ const {
 } = require('../graphics/finishes');
 const { drawPlate, drawSoftStroke } = require('../graphics/solids');
 const {
+  applyDiagonalRotation,
   applyOffset,
   applyRotation,
   applyTransform,
@@ -26,8 +27,7 @@ const { drawTurnedPart, drawUprightPart } = require('../graphics/turned-parts');
 const { blackOxide, chrome, stainless } = FINISHES;
 
 function drawDrillBit(finish) {
-  return applyRotation(
-    -42,
+  return applyDiagonalRotation(
     drawTurnedPart({
       finish,
       tilt: 0.2,
@@ -50,8 +50,7 @@ function drawEndMill(finish) {
       { length: 310, radius: 50, surface: 'fluted', pitch: 76, lead: 170 },
     ],
   });
-  return applyRotation(
-    -42,
+  return applyDiagonalRotation(
     drawFill('M520,-49 H554 L546,-6 L554,0 L546,8 L554,49 H520Z', createRoundPaint(finish, -0.3)),
     body,
   );
@@ -67,8 +66,7 @@ function drawHandTap(finish) {
       { length: 26, radius: 39, endRadius: 29 },
     ],
   });
-  return applyRotation(
-    -42,
+  return applyDiagonalRotation(
     body,
     drawFill(
       'M205,0 Q225,-16 270,-16 H541 V16 H270 Q225,16 205,0Z',
@@ -126,6 +124,7 @@ function drawTurningInsert(finish) {
     drawFill('M-246,28 L-8,143 V235 L-246,120Z', getToneColor(finish, 0.5), 0.35),
     applyTransform('scale(0.8)', drawSoftStroke(outline, getToneColor(finish, -0.9), 30, 0.65)),
     applyTransform('scale(0.68)', drawStroke(outline, getToneColor(finish, 0.9), 4)),
+    applyRotation(90, drawFill(traceEllipse(4, 0, 44, 66), createConcavePaint(finish, -1))),
     drawStroke(traceEllipse(0, 4, 70, 47), createConcavePaint(finish), 10),
   ];
 }

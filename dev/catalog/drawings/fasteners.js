@@ -1,9 +1,10 @@
 const { drawDisc, drawHexRecess, drawPhillipsRecess } = require('../graphics/faces');
-const { FINISHES } = require('../graphics/finishes');
+const { FINISHES, createFlatPaint } = require('../graphics/finishes');
 const { drawPlate, drawTube } = require('../graphics/solids');
 const {
   applyOffset,
   applyRotation,
+  drawFill,
   drawStroke,
   mirrorHorizontally,
   repeatRadially,
@@ -90,6 +91,28 @@ function drawSelfDrillingScrew(finish) {
       { length: 32, radius: 30, endRadius: 2 },
     ],
   });
+}
+
+function drawCarriageBolt(finish) {
+  const head = drawTurnedPart({
+    finish,
+    tilt: 0.3,
+    sections: [
+      { length: 6, radius: 104 },
+      { length: 58, radius: 104, endRadius: 4, isDomed: true },
+    ],
+  });
+  const shank = drawTurnedPart({
+    finish,
+    tilt: 0.3,
+    sections: [{ length: 350, radius: 46, surface: 'thread', pitch: 14 }],
+  });
+  const squareNeck = [
+    drawFill('M346,-64 L368,-14 L354,64 L332,14Z', createFlatPaint(finish)),
+    drawFill('M346,-64 h48 l22,50 h-48Z', createFlatPaint(finish, 0.3)),
+    drawFill('M368,-14 h48 l-14,78 h-48Z', createFlatPaint(finish, -0.7)),
+  ];
+  return applyRotation(-35, applyOffset(398, 0, head), squareNeck, shank);
 }
 
 function drawEyeBolt(finish) {
@@ -232,6 +255,7 @@ module.exports = {
   drawSetScrew,
   drawPanHeadScrew,
   drawSelfDrillingScrew,
+  drawCarriageBolt,
   drawEyeBolt,
   drawUBolt,
   drawHexNut,

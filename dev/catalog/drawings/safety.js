@@ -34,41 +34,75 @@ const GLOVE_OUTLINE = `M-78,250 C-74,200 -76,170 -92,130 C-112,90 -150,56 -186,2
   C-86,-40 -98,-130 -100,-196 C-100,-236 -50,-238 -46,-198 L-34,-78 Q-29,-70 -26,-80 L-24,-232 C-22,-272 30,-272 32,-232 L32,-80 Q36,-70 41,-78
   L58,-204 C64,-242 112,-236 110,-196 L96,-56 Q99,-46 105,-54 L132,-136 C144,-168 186,-154 176,-118 C160,-60 144,-10 136,50 C130,110 104,150 100,190 L102,250 Q10,272 -78,250Z`;
 
-function drawHardHat(finish) {
+/** Draws a hard hat's shell, facing left, on the `brim` outline. */
+function drawHardHatShell(finish, brim) {
   const shell =
-    'M-186,50 C-196,-90 -110,-186 20,-186 C150,-186 232,-90 232,56 C190,104 -80,130 -186,50Z';
-  const brim =
-    'M-184,30 C-220,56 -280,82 -292,108 C-280,150 -130,176 -30,152 C40,132 190,122 248,76 Q258,58 230,40Z';
-  const ribs = [
-    'M-150,10 C-146,-90 -84,-170 6,-182',
-    'M-96,34 C-92,-90 -20,-182 76,-174',
-    'M-30,40 C-24,-70 44,-160 134,-146',
-  ];
+    'M-186,50 C-196,-90 -110,-182 20,-182 C150,-182 232,-90 232,56 C190,104 -80,130 -186,50Z';
+  const crest = `M-172,30 C-174,-96 -96,-192 20,-192 C62,-192 98,-182 126,-162
+    C30,-176 -52,-90 -62,62 Q-124,58 -172,30Z`;
+  const ridge = 'M-142,24 C-140,-110 -56,-204 56,-192 C-36,-184 -102,-100 -108,36Z';
+  const shadow = getToneColor(finish, -0.9);
   return [
-    drawMolding('M-40,110 L200,70 C216,110 226,150 206,168 C150,190 60,170 -40,110Z', rubber, 14),
-    drawMolding(traceEllipse(214, 146, 22, 32), black, 10),
-    drawPlate(brim, finish, { depth: [0, 11], bevel: 5, tone: 0.05 }),
+    drawPlate(brim, finish, { depth: [0, 10], bevel: 5, tone: 0.02 }),
     applyClip(
       brim,
-      drawSoftStroke(shell, getToneColor(finish, -0.8), 34, 0.45),
-      drawGlow(-200, 112, 80, 24, 'white', 0.6),
+      drawSoftStroke(shell, shadow, 38, 0.5),
+      drawGlow(-200, 108, 80, 24, 'white', 0.6),
     ),
     drawFill(shell, createSpherePaint(finish)),
     applyClip(
       shell,
-      ribs.map((rib) => [
-        applyOffset(10, 4, drawSoftStroke(rib, getToneColor(finish, -0.8), 30, 0.5)),
-        drawStroke(rib, createFlatPaint(finish, 0.1), 22),
-        applyOffset(-6, -2, drawSoftStroke(rib, 'white', 10, 0.7)),
-      ]),
-      drawGlow(96, -70, 46, 62, 'white', 0.42),
-      drawStroke(shell, getToneColor(finish, -0.6), 3, { opacity: 0.5 }),
+      applyOffset(9, 4, drawSoftStroke(crest, shadow, 26, 0.55)),
+      applyRotation(
+        -24,
+        drawGlow(110, -24, 54, 84, 'white', 0.5),
+        drawGlow(110, -38, 18, 36, 'white', 0.8),
+      ),
+      drawSoftStroke(shell, shadow, 12, 0.35),
     ),
-    ['M44,72 L112,64 L114,100 L44,110Z', 'M168,50 L208,36 L212,70 L170,88Z'].map((slot) =>
-      drawPlate(slot, finish, { depth: [4, 6], tone: -0.1 }),
+    drawFill(crest, createSpherePaint(finish)),
+    applyClip(
+      crest,
+      drawSoftStroke(crest, shadow, 8, 0.3),
+      applyOffset(6, 2, drawSoftStroke(ridge, shadow, 16, 0.5)),
     ),
-    drawStroke('M56,79 L102,73', getToneColor(finish, -1), 6),
+    drawFill(ridge, createFlatPaint(finish, 0.12)),
+    drawSoftStroke('M-126,-30 C-116,-100 -80,-152 -30,-178', 'white', 12, 0.85),
+    ['M44,72 L112,64 L114,100 L44,110Z', 'M168,52 L208,38 L212,70 L170,88Z'].map((slot) =>
+      drawPlate(slot, finish, { depth: [4, 4], tone: -0.25 }),
+    ),
+    drawStroke('M56,80 L102,74 M178,57 L201,49', shadow, 5),
   ];
+}
+
+function drawHardHat(finish) {
+  const brim = `M-184,30 C-220,56 -280,82 -292,108 C-280,150 -130,176 -30,152
+    C40,132 190,122 248,76 Q258,58 230,40Z`;
+  const headband = 'M-40,110 L200,70 C216,110 226,150 206,168 C150,190 60,170 -40,110Z';
+  return [
+    drawMolding(headband, rubber, 14),
+    drawMolding(traceEllipse(214, 146, 22, 32), black, 10),
+    drawHardHatShell(finish, brim),
+  ];
+}
+
+function drawFullBrimHardHat(finish) {
+  return drawHardHatShell(finish, traceEllipse(12, 74, 300, 94));
+}
+
+function drawPadlock(finish) {
+  const body = traceRectangle(-124, 0, 248, 290, 28);
+  return applyRotation(
+    12,
+    drawPlate(body, finish, { depth: [34, -20] }),
+    drawTube('M-58,-6 V-130 A74 74 0 0 1 90,-130 V-6', chrome, 36, 'butt'),
+    drawMolding(body, finish, 18),
+    drawPlate(traceRectangle(-90, 52, 180, 190, 10), white, { depth: [0, 0], tone: 0.4 }),
+    drawFill(traceRectangle(-82, 60, 164, 54, 6), '#15171a'),
+    drawText('DANGER', 0, 99, 34, 'white'),
+    drawText('LOCKED', 0, 166, 36, '#15171a'),
+    drawText('OUT', 0, 210, 36, '#15171a'),
+  );
 }
 
 function drawSafetyGlasses(finish) {
@@ -239,11 +273,13 @@ function drawFireExtinguisher(finish) {
 
 module.exports = {
   drawHardHat,
+  drawFullBrimHardHat,
   drawSafetyGlasses,
   drawEarmuffs,
   drawWorkGloves,
   drawDisposableGloves,
   drawSafetyVest,
+  drawPadlock,
   drawTrafficCone,
   drawFireExtinguisher,
 };

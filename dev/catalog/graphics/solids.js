@@ -18,7 +18,7 @@ const GRAIN_TILE_SIZE = 90;
 
 /** Draws a feathered stroke from translucent layers; librsvg distorts blur filters when rotated. */
 function drawSoftStroke(outline, color, width, opacity) {
-  const layerCount = Math.min(Math.ceil(width / 3), 12);
+  const layerCount = Math.min(Math.ceil(width / 4), 10);
   const layerOpacity = 1 - (1 - opacity) ** (1 / layerCount);
   return repeatDrawing(layerCount, (index) =>
     drawStroke(outline, color, width * (1 - index / layerCount), { opacity: layerOpacity }),
@@ -67,20 +67,21 @@ function drawPlate(outline, finish, { depth = [-3, 9], bevel = 3, tone = 0 } = {
 
 /** Draws a molded or forged part whose edges are rounded over `radius`. `decals` are clipped to it. */
 function drawMolding(outline, finish, radius, decals = []) {
-  const highlight = getToneColor(finish, 1);
-  const shadow = getToneColor(finish, -1);
+  // A band along the edge, shifted away from the light by `offset`; both are multiples of `radius`.
+  const drawBand = ({ offset, width, color, opacity }) =>
+    applyOffset(
+      (radius * offset) / 2,
+      radius * offset,
+      drawSoftStroke(outline, color, radius * width, opacity),
+    );
   return applyClip(
     outline,
     drawFill(outline, createFlatPaint(finish, finish.isMetal ? -0.15 : 0)),
+    drawBand({ offset: -0.3, width: 1.8, color: getToneColor(finish, -1), opacity: 0.55 }),
     decals,
-    applyOffset(radius * 0.4, radius * 0.7, drawSoftStroke(outline, highlight, radius * 1.3, 0.22)),
-    applyOffset(
-      radius * 0.3,
-      radius * 0.55,
-      drawSoftStroke(outline, highlight, radius * 0.36, finish.specularity * 0.75),
-    ),
-    applyOffset(-radius * 0.12, -radius * 0.3, drawSoftStroke(outline, shadow, radius * 1.7, 0.66)),
-    drawStroke(outline, shadow, 2.5, { opacity: 0.45 }),
+    drawBand({ offset: 0.7, width: 1.3, color: 'white', opacity: 0.16 }),
+    drawBand({ offset: 0.55, width: 0.34, color: 'white', opacity: finish.specularity * 0.68 }),
+    drawBand({ offset: -0.06, width: 0.6, color: 'black', opacity: 0.26 }),
   );
 }
 

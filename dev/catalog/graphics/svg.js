@@ -38,6 +38,9 @@ function applyTransform(transform, ...drawings) {
 const applyRotation = (degrees, ...drawings) => applyTransform(`rotate(${degrees})`, drawings);
 const applyOffset = (x, y, ...drawings) => applyTransform(`translate(${x} ${y})`, drawings);
 
+/** Rotates a long tool, drawn along +x, so that it points to the upper right. */
+const applyDiagonalRotation = (...drawings) => applyRotation(-42, drawings);
+
 function applyClip(outline, ...drawings) {
   const clipPath = registerDefinition('clipPath', '', `<path clip-rule="evenodd" d="${outline}"/>`);
   return `<g clip-path="${clipPath}">${joinMarkup(drawings)}</g>`;
@@ -106,6 +109,7 @@ const mirrorHorizontally = (outline) => [outline, scaleOutline(outline, -1, 1)];
 
 module.exports = {
   applyClip,
+  applyDiagonalRotation,
   applyOffset,
   applyRotation,
   applyTransform,

@@ -24,16 +24,17 @@ const {
 // One thread from crest to root: axial offset and radial depth as fractions of the pitch.
 const THREAD_PROFILE = [
   { offset: 1, depth: 0, tone: 0.5 },
-  { offset: 0.84, depth: 0.04, tone: 0.05 },
-  { offset: 0.66, depth: 0.3, tone: -0.35 },
+  { offset: 0.84, depth: 0.14, tone: 0.05 },
+  { offset: 0.66, depth: 0.38, tone: -0.35 },
   { offset: 0.5, depth: 0.55, tone: -1.1 },
 ];
 // The visible flats of a hexagon: the angle at which each starts, and its tone.
 const HEX_FLATS = [
-  { degrees: -100, tone: 0.35 },
-  { degrees: 20, tone: -0.85 },
-  { degrees: -40, tone: -0.25 },
+  { degrees: -102, tone: 0.35 },
+  { degrees: 18, tone: -0.85 },
+  { degrees: -42, tone: -0.25 },
 ];
+const HEX_FLAT_TONES = { 0: 0.7, 35: 0.5, 75: 0.05, 100: 0.15 };
 
 function traceCylinder(x, length, radius, tilt) {
   const arc = `A${radius * tilt} ${radius} 0 0 1`;
@@ -68,7 +69,7 @@ function drawSmoothSurface(section) {
   return slices.reverse();
 }
 
-function drawThreadSurface({ length, radius, finish, tilt, pitch = radius * 0.3 }) {
+function drawThreadSurface({ length, radius, finish, tilt, isMirrored, pitch = radius * 0.3 }) {
   const threads = repeatDrawing(Math.round(length / pitch), (index) =>
     THREAD_PROFILE.map(({ offset, depth, tone }) => {
       const sliceRadius = radius - depth * pitch;
@@ -82,30 +83,32 @@ function drawThreadSurface({ length, radius, finish, tilt, pitch = radius * 0.3 
     traceCylinder(0, length - pitch / 2, radius - 0.55 * pitch, tilt),
     createRoundPaint(finish, -0.5),
   );
-  const helixDegrees = (-14 * pitch) / radius;
+  const helixDegrees = ((isMirrored ? -14 : 14) * pitch) / radius;
   return [core, applyTransform(`skewX(${helixDegrees})`, threads.reverse())];
 }
 
 /** Draws a chamfered hexagonal prism; `radius` is half the width across flats. */
 function drawHexSurface({ length, radius, finish, tilt }) {
-  const chamfer = Math.min(radius * 0.08, length * 0.15);
+  const chamfer = Math.min(radius * 0.065, length * 0.15);
   const projectCorner = (x, degrees) =>
     projectPoint(x, radius / Math.cos(Math.PI / 6), degrees, tilt);
-  const corners = repeatDrawing(6, (index) =>
-    projectCorner(chamfer, HEX_FLATS[0].degrees + 60 * index),
-  );
+  const projectMiddle = (x, degrees) => projectPoint(x, radius, degrees + 30, tilt);
+  const traceNearEdge = (degrees) =>
+    `Q${projectMiddle(-chamfer, degrees)} ${projectCorner(chamfer, degrees + 60)}`;
+
+  const firstDegrees = HEX_FLATS[0].degrees;
+  const nearEdges = repeatDrawing(6, (index) => traceNearEdge(firstDegrees + 60 * index));
+  const nearEnd = `M${projectCorner(chamfer, firstDegrees)} ${nearEdges.join(' ')}Z`;
   const flats = HEX_FLATS.map(({ degrees, tone }) => {
-    const projectMiddle = (x) => projectPoint(x, radius, degrees + 30, tilt);
-    const outline = `M${projectCorner(chamfer, degrees)}
-      Q${projectMiddle(-chamfer)} ${projectCorner(chamfer, degrees + 60)}
+    const outline = `M${projectCorner(chamfer, degrees)} ${traceNearEdge(degrees)}
       L${projectCorner(length - chamfer, degrees + 60)}
-      Q${projectMiddle(length + chamfer)} ${projectCorner(length - chamfer, degrees)}Z`;
+      Q${projectMiddle(length, degrees)} ${projectCorner(length - chamfer, degrees)}Z`;
     return [
-      drawFill(outline, createFlatPaint(finish, tone)),
+      drawFill(outline, createFlatPaint({ ...finish, flatTones: HEX_FLAT_TONES }, tone)),
       drawStroke(outline, getToneColor(finish, -tone), 1.5, { opacity: 0.7 }),
     ];
   });
-  return [drawFill(tracePolygon(corners), createRoundPaint(finish, -0.1)), flats];
+  return [drawFill(nearEnd, createRoundPaint(finish, -0.3)), flats];
 }
 
 function drawRibbedSurface(section) {
@@ -205,7 +208,7 @@ function drawBore({ radius, length, pitch, finish, tilt }) {
       drawFill(traceRing(0), createConcavePaint(finish, -0.2)),
       threads,
       depthShadows,
-      drawFill(traceRing(length), '#fafafb'),
+      drawFill(traceRing(length), 'white'),
       drawSoftStroke(traceRing(length), '#1c2430', 40, 0.22),
     ),
     drawStroke(traceRing(0), createConcavePaint(finish, 0.2), 3.5),
@@ -216,14 +219,22 @@ function drawBore({ radius, length, pitch, finish, tilt }) {
  * Draws `sections`, listed from the near end. A section has a `length`, a `radius` and optionally an
  * `endRadius`, `isDomed`, a `surface` (a key of SURFACE_RENDERERS), a `finish` and a `tone`.
  * `face` is a drawing for the near end, and `bore` is `{ radius, pitch?, finish? }`.
+ * `isMirrored` keeps threads right-handed under a reflecting transform.
  */
-function drawTurnedPart({ finish, tilt = 0.4, sections, face = [], bore }) {
+function drawTurnedPart({ finish, tilt = 0.4, sections, face = [], bore, isMirrored = false }) {
   const projectFace = (drawing) => applyTransform(`scale(${tilt} 1)`, drawing);
   const layers = [];
   let x = 0;
   let previousRadius = 0;
   for (const settings of sections) {
-    const section = { finish, tilt, surface: 'smooth', endRadius: settings.radius, ...settings };
+    const section = {
+      finish,
+      tilt,
+      isMirrored,
+      surface: 'smooth',
+      endRadius: settings.radius,
+      ...settings,
+    };
     const shoulder =
       section.radius > previousRadius ? projectFace(drawDisc(section.radius, section.finish)) : [];
     layers.unshift(applyOffset(x, 0, SURFACE_RENDERERS[section.surface](section), shoulder));
@@ -235,7 +246,7 @@ function drawTurnedPart({ finish, tilt = 0.4, sections, face = [], bore }) {
 
 /** Draws a turned part standing on its far end, with the center of its top at the origin. */
 function drawUprightPart(part) {
-  return applyTransform('matrix(0 1 1 0 0 0)', drawTurnedPart(part));
+  return applyTransform('matrix(0 1 1 0 0 0)', drawTurnedPart({ ...part, isMirrored: true }));
 }
 
 /** Draws a turned part lying with its near end at the lower left. */

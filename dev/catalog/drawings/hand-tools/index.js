@@ -1,0 +1,5 @@
+module.exports = {
+  ...require('./bench-tools'),
+  ...require('./pliers-and-cutters'),
+  ...require('./wrenches'),
+};
