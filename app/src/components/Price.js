@@ -5,8 +5,16 @@ import Pill from './Pill';
 import Row from './Row';
 import Text from './Text';
 
-/** The unit price, any struck list price and badge, and the pack. `priceCents` is a quoted or past price. */
-export default function Price({ product, priceCents = product.priceCents, variant = 'heading' }) {
+/**
+ * The unit price, any struck list price and badge, and the pack. `priceCents` is a quoted or past
+ * price. `compact` omits the badge and the price of a pack, for a narrow card.
+ */
+export default function Price({
+  product,
+  priceCents = product.priceCents,
+  variant = 'heading',
+  compact,
+}) {
   const { listPrice, featuredDiscountPct, uom, packQty } = product;
   const isDeal = featuredDiscountPct > 0 && priceCents === product.priceCents;
   return (
@@ -30,11 +38,12 @@ export default function Price({ product, priceCents = product.priceCents, varian
             </Text>
           )}
         </Row>
-        {isDeal && <Pill title={`${featuredDiscountPct}% off`} tone="deal" solid />}
+        {isDeal && !compact && <Pill title={`${featuredDiscountPct}% off`} tone="deal" solid />}
       </Row>
       {packQty > 1 && (
         <Text variant="small" color="quiet">
-          Sold in {formatCount(packQty)}s · {formatMoney(priceCents * packQty)} a pack
+          Sold in {formatCount(packQty)}s
+          {!compact && ` · ${formatMoney(priceCents * packQty)} a pack`}
         </Text>
       )}
     </Column>
