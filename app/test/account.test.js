@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { addToCart } from '../src/stores/cartActions';
-import { currentUserId } from '../src/stores/session';
+import { currentUserId, signIn, signOut } from '../src/stores/session';
 import { renderApp, server, setOnline } from './support/renderApp';
 
 const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
@@ -27,6 +27,13 @@ test('a magic link deep link signs in on the requesting device', async () => {
   await screen.findByLabelText('Code');
   await openDeepLink('keyway://sign-in?code=ABCD2345');
   await waitFor(() => expect(currentUserId()).toBe(server.state.buyer.id));
+});
+
+test('sign-out does not reopen the link that launched the app', async () => {
+  await renderApp('/invitation?code=ABCD2345', { role: null });
+  await act(() => signIn('/auth/login', { email: server.state.buyer.email }));
+  await act(() => signOut());
+  expect(await screen.findByText('Forgot password?')).toBeOnTheScreen();
 });
 
 test("a buyer's account menu hides admin items", async () => {

@@ -42,8 +42,10 @@ function createAuthRouter(dependencies) {
 
   router.post('/logout', async (req, res) => {
     const refreshToken = getRefreshToken(req);
-    if (refreshToken) await deleteSession(db, refreshToken);
-    clearRefreshCookie(settings, req, res);
+    if (refreshToken) {
+      await deleteSession(db, refreshToken);
+      clearRefreshCookie(settings, req, res);
+    }
     reply(res, {});
   });
 

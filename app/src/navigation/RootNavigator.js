@@ -26,6 +26,8 @@ function Navigators() {
   const ready = useSession((state) => state.ready) && (fontsLoaded || fontError !== null);
   const userId = useSession((state) => state.user?.id);
   const { default: SignedInNavigator } = useSignedInBundle(ready || userId !== undefined);
+  const [hasHadSession, setHasHadSession] = useState(false);
+  if (userId && !hasHadSession) setHasHadSession(true);
 
   useEffect(() => {
     resumeSession();
@@ -36,7 +38,7 @@ function Navigators() {
   }, [ready]);
 
   if (!ready) return null;
-  if (!userId) return <SignedOutNavigator />;
+  if (!userId) return <SignedOutNavigator isAfterSession={hasHadSession} />;
   return SignedInNavigator ? <SignedInNavigator key={userId} userId={userId} /> : <Loading />;
 }
 

@@ -8,6 +8,7 @@ import {
 
 /** `{ userId, token, renewal, onEnded }`. The access token lives only here, in memory. */
 let bearer = null;
+let logoutRequest = null;
 
 const signedOut = () => new ApiError(401, { code: 'signed_out', message: 'Sign in to continue.' });
 
@@ -18,17 +19,25 @@ export function actAs(userId, token, onEnded) {
 
 /** Calls one of the routes that begin a session. Resolves to `{ token, user }`. */
 export async function openSession(path, credentials) {
+  // A late logout response would clear the new session's cookie.
+  await logoutRequest;
   const { data } = await send('POST', path, { body: { ...credentials, ...signInOptions } });
   await keepRefreshToken(data.refreshToken);
   return data;
 }
 
-/** Forgets the session here at once, and tells the server if it can be reached. */
+/** Asks the server to end the session of `credentials`. Resolves even if the request fails. */
+export function sendLogout(credentials) {
+  logoutRequest = send('POST', '/auth/logout', { body: credentials }).catch(() => {});
+  return logoutRequest;
+}
+
+/** Deletes the tokens from the device, then ends the session on the server if it is reachable. */
 export async function closeSession() {
   bearer = null;
   const body = await refreshCredentials();
   await forgetRefreshToken();
-  await send('POST', '/auth/logout', { body }).catch(() => {});
+  await sendLogout(body);
 }
 
 async function fetchToken(holder) {

@@ -1,8 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { create } from 'zustand';
-import { actAs, api, closeSession, openSession } from '../services/api';
+import { actAs, api, closeSession, openSession, sendLogout } from '../services/api';
 import { queryClient } from '../services/queryClient';
+import { signInOptions } from '../services/refreshToken';
 
 const PROFILE_KEY = 'keyway:profile';
 const FORMAT = 1;
@@ -54,3 +55,11 @@ export async function signIn(path, credentials) {
 
 /** Queued changes stay on the device, and are sent when this user next signs in. */
 export const signOut = () => Promise.all([leave({ expired: false }), closeSession()]);
+
+/** Completes a sign-out that happened offline, since only the server can clear an HttpOnly cookie. */
+export async function revokeUnusedCookie() {
+  if (!signInOptions.cookie) return;
+  // A cached profile means that another tab has signed in since.
+  if (await AsyncStorage.getItem(PROFILE_KEY)) return;
+  await sendLogout(signInOptions);
+}

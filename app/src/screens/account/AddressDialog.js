@@ -34,7 +34,7 @@ export default function AddressDialog({ address, onSaved, onClose }) {
         form={form}
         name="label"
         label="Address name"
-        placeholder="Main plant"
+        placeholder="For example, Main plant"
         autoCapitalize="words"
       />
       <Field

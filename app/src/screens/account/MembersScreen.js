@@ -4,30 +4,17 @@ import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import FilterField from '../../components/FilterField';
 import ListScreen from '../../components/ListScreen';
-import MenuRow from '../../components/MenuRow';
-import Pill from '../../components/Pill';
 import Screen from '../../components/Screen';
 import useApiQuery from '../../hooks/useApiQuery';
 import useIsDesktop from '../../hooks/useIsDesktop';
 import { useUser } from '../../stores/session';
-import Avatar from './Avatar';
 import InviteDialog from './InviteDialog';
 import MemberDialog from './MemberDialog';
-import { ROLE_LABELS } from './roles';
+import MemberRow from './MemberRow';
 
 function filterMembers(members, filterText) {
   const searchText = filterText.trim().toLowerCase();
   return members.filter(({ name, email }) => `${name} ${email}`.toLowerCase().includes(searchText));
-}
-
-function MemberPill({ member }) {
-  if (member.isInvited) return <Pill title="Invited" tone="warning" />;
-  return (
-    <Pill
-      title={ROLE_LABELS[member.role].title}
-      tone={member.role === 'admin' ? 'brand' : 'quiet'}
-    />
-  );
 }
 
 function MemberList({ userId }) {
@@ -53,11 +40,9 @@ function MemberList({ userId }) {
         footer={isDesktop ? null : inviteButton}
         top={<FilterField label="Find a member" value={filterText} onChangeText={setFilterText} />}
         renderItem={(member) => (
-          <MenuRow
-            leading={<Avatar name={member.name} />}
-            title={member.id === userId ? `${member.name} (you)` : member.name}
-            detail={member.email}
-            trailing={<MemberPill member={member} />}
+          <MemberRow
+            member={member}
+            isCurrentUser={member.id === userId}
             onPress={() => setSelectedMember(member)}
           />
         )}

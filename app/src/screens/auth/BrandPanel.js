@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
   compactPanel: { paddingHorizontal: Space.lg, paddingTop: 56, paddingBottom: 44 + Radius.lg },
   compactDrawing: { width: 250, top: 0, right: -84 },
   fullPanel: { flex: 1, padding: 2 * Space.xl },
-  fullDrawing: { height: '72%', right: '-16%', bottom: '-18%' },
+  fullDrawing: { width: '90%', top: 440, right: '-16%' },
   logo: { gap: 12 },
   name: { lineHeight: 32 },
   headline: { marginTop: Space.xl, fontSize: 44, lineHeight: 52 },

@@ -4,7 +4,7 @@ const MAGIC_LINK_FLOW = {
   title: 'Sign in by email',
   description:
     'Check your email. If this address has an account, we sent it a link and a code that work for 15 minutes.',
-  linkDescription: 'Confirm the email address that this link was sent to.',
+  linkDescription: 'Confirm your email address to finish.',
   deepLink: 'keyway://sign-in',
   requestPath: '/auth/magic-link',
   redeemPath: '/auth/magic-link/verify',
