@@ -104,6 +104,13 @@ describe('due for reorder', () => {
   }
 });
 
+test('the frequently purchased preview omits the items that are due for reorder', async () => {
+  const [dueSku, otherSku] = [await addSku(), await addSku()];
+  await addPastOrders(keyway, buyer, dueSku, ['100 days', '70 days', '40 days']);
+  await placeOrder(buyer, [{ sku: otherSku }]);
+  assert.deepEqual(getSkus((await getHome()).frequent), [otherSku]);
+});
+
 describe('status', () => {
   test('an eligible address is promised free next-day delivery', async () => {
     const { delivery } = await getHome();

@@ -10,6 +10,8 @@ export const LINE_COLUMNS = [
   { title: 'Total', width: 104, right: true },
 ];
 
+export const READ_ONLY_COLUMNS = [{ title: 'Quantity', width: 80 }, LINE_COLUMNS[1]];
+
 /** The `controls` of a ProductRow in a cart, list or quote: quantity, remove button and line total. */
 export default function LineControls({
   product,
@@ -22,7 +24,7 @@ export default function LineControls({
 }) {
   return (
     <>
-      <Row gap="xs" spread style={styles.quantity}>
+      <Row gap="xs" spread style={isEditable ? styles.quantity : styles.readOnlyQuantity}>
         {isEditable && !isQuoted && !product.discontinued ? (
           <Stepper
             name={product.name}
@@ -53,5 +55,6 @@ export default function LineControls({
 
 const styles = StyleSheet.create({
   quantity: { width: LINE_COLUMNS[0].width },
+  readOnlyQuantity: { minWidth: READ_ONLY_COLUMNS[0].width },
   total: { minWidth: LINE_COLUMNS[1].width, textAlign: 'right' },
 });

@@ -75,7 +75,8 @@ export const useProductCache = createUserStore(
 );
 
 /** Caches the products of `receivedLists`, and evicts those that `lists` do not contain. */
-function cacheProducts(lists, receivedLists) {
+async function cacheProducts(lists, receivedLists) {
+  if (receivedLists.length === 0) return;
   const knownProducts = new Map(useProductCache.getState().productsBySku);
   for (const { sku, product } of receivedLists.flatMap(({ items }) => items)) {
     knownProducts.set(sku, product);
@@ -84,7 +85,7 @@ function cacheProducts(lists, receivedLists) {
   for (const { sku } of lists.flatMap(({ items }) => items)) {
     if (knownProducts.has(sku)) productsBySku.set(sku, knownProducts.get(sku));
   }
-  return useProductCache.setState({ productsBySku });
+  await useProductCache.setState({ productsBySku });
 }
 
 /**

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { applyListChange, canViewList } from '@keyway/rules/lists';
 import { api } from '../services/api';
 import { saveListCache, useListCache, useProductCache } from './listCache';
-import { defineChannel, useQueue } from './queue';
+import { defineChannel, sendQueue, useQueue } from './queue';
 import { currentUserId, useSession } from './session';
 import { registerSyncTask } from './syncTasks';
 
@@ -66,19 +66,25 @@ const enqueueChanges = defineChannel(CHANNEL, async (changes) => {
 });
 
 /**
- * Caches what `fetchUpdate` resolves to. If a change was queued or delivered during the request, the
- * response may or may not reflect it, so only its products are kept.
+ * Caches what `fetchUpdate` resolves to. If a change is queued, or was delivered during the request,
+ * the response may or may not reflect it. Only its products are then kept, and the request is
+ * repeated if the queue can be drained.
  */
 async function refreshCache(fetchUpdate) {
   const userId = currentUserId();
-  const { includedChangeIds } = useListCache.getState();
+  const lastDeliveredId = useListCache.getState().includedChangeIds.at(-1);
   const update = await fetchUpdate();
   if (userId !== currentUserId()) return;
 
   const cache = useListCache.getState();
-  const isAmbiguous =
-    getQueuedEntries().length > 0 || cache.includedChangeIds !== includedChangeIds;
-  await saveListCache(isAmbiguous ? { ...update, lists: cache.lists } : update);
+  const wasChangeDelivered = cache.includedChangeIds.at(-1) !== lastDeliveredId;
+  if (!wasChangeDelivered && getQueuedEntries().length === 0) {
+    await saveListCache(update);
+    return;
+  }
+  await saveListCache({ lists: cache.lists, receivedLists: update.receivedLists });
+  await sendQueue();
+  if (getQueuedEntries().length === 0) await refreshCache(fetchUpdate);
 }
 
 async function fetchAllLists() {

@@ -27,15 +27,23 @@ async function getDeliveryPromise({ db, settings }, user) {
   };
 }
 
+/** The first of `topItems` that are not in `dueItems`, unless that would leave the preview empty. */
+function selectFrequentPreview(topItems, dueItems) {
+  const dueSkus = new Set(dueItems.map(({ sku }) => sku));
+  const otherItems = topItems.filter(({ sku }) => !dueSkus.has(sku));
+  return (otherItems.length > 0 ? otherItems : topItems).slice(0, FREQUENT_PREVIEW_LIMIT);
+}
+
 async function getHistorySections({ db, views }, user) {
   const { accountId } = user;
   await expirePurchases(db, accountId);
-  const [frequent, dueForReorder, recentOrders, viewedSkus] = await Promise.all([
-    getFrequentItems(db, accountId, FREQUENT_PREVIEW_LIMIT),
+  const [topItems, dueForReorder, recentOrders, viewedSkus] = await Promise.all([
+    getFrequentItems(db, accountId, FREQUENT_PREVIEW_LIMIT + DUE_FOR_REORDER_LIMIT),
     getItemsDueForReorder(db, accountId, DUE_FOR_REORDER_LIMIT),
     getRecentOrders(db, user.id),
     views.getViewedSkus(user.id),
   ]);
+  const frequent = selectFrequentPreview(topItems, dueForReorder);
   const excludedSkus = [...frequent, ...dueForReorder].map(({ sku }) => sku);
   const suggestions = await getSuggestions(db, accountId, {
     recentOrders,

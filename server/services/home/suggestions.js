@@ -73,7 +73,8 @@ function buildRelatedSuggestions(sources, pastAction) {
   const suggestionsBySource = sources.map(({ categoryName, relatedProducts }) =>
     relatedProducts.map((product) => ({ product, reason: `You ${pastAction} ${categoryName}` })),
   );
-  return interleaveArrays(suggestionsBySource);
+  // Reversed, so that a product is not shown next to the similar one that it came from.
+  return interleaveArrays(suggestionsBySource.reverse());
 }
 
 /** Returns distinct, available `{ product, reason }` suggestions, none of them in `excludedSkus`. */
@@ -87,7 +88,7 @@ async function getSuggestions(db, accountId, { recentOrders, viewedSkus, exclude
 
   const candidates = interleaveArrays([
     viewedSources.map(({ product }) => ({ product, reason: 'You viewed this recently' })),
-    orderedSources.map(({ product }) => ({ product, reason: 'You ordered this recently' })),
+    orderedSources.map(({ product }) => ({ product, reason: 'From a recent order' })),
     buildRelatedSuggestions(viewedSources, 'browsed'),
     buildRelatedSuggestions(orderedSources, 'ordered from'),
   ]);

@@ -1,9 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { formatCount } from '@keyway/rules/format';
 import AddButton from '../../components/AddButton';
 import Card from '../../components/Card';
 import PartNumbers from '../../components/PartNumbers';
 import Picture from '../../components/Picture';
+import Pill from '../../components/Pill';
 import Price from '../../components/Price';
 import StockLevel from '../../components/StockLevel';
 import Text from '../../components/Text';
@@ -20,6 +21,14 @@ export default function ProductCard({ product, reason, qty, showsImage, style })
         {({ hovered }) => (
           <>
             {showsImage && <Picture url={product.thumbnailUrl} size={124} style={styles.image} />}
+            {product.featuredDiscountPct > 0 && (
+              <Pill
+                title={`${product.featuredDiscountPct}% off`}
+                tone="deal"
+                solid
+                style={showsImage ? styles.badgeOverImage : styles.badge}
+              />
+            )}
             {Boolean(reason) && (
               <Text variant="tiny" color="brand" numberOfLines={2}>
                 {reason}
@@ -29,8 +38,7 @@ export default function ProductCard({ product, reason, qty, showsImage, style })
               {product.name}
             </Text>
             <PartNumbers product={{ sku: product.sku }} numberOfLines={1} />
-            <View style={styles.spacer} />
-            <Price product={product} />
+            <Price product={product} compact />
             <StockLevel product={product} wanted={qty} />
           </>
         )}
@@ -44,5 +52,6 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1, padding: 12, gap: Space.sm },
   link: { flexGrow: 1, gap: 2, borderRadius: Radius.sm },
   image: { alignSelf: 'center', marginBottom: Space.xs },
-  spacer: { flexGrow: 1 },
+  badge: { alignSelf: 'flex-start' },
+  badgeOverImage: { position: 'absolute', top: -Space.xs, left: -Space.xs },
 });

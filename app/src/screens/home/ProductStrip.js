@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import Button from '../../components/Button';
 import Column from '../../components/Column';
 import IconButton from '../../components/IconButton';
@@ -14,23 +14,30 @@ import ProductCard from './ProductCard';
 const PHONE_CARD_WIDTH = 164;
 const MIN_DESKTOP_CARD_WIDTH = 220;
 
+/** Not virtualised: a strip has 10 cards at most, and a card mounted later could change its height. */
 function ScrollingStrip({ title, action, items, showsImages }) {
   const { fontScale } = useWindowDimensions();
-  const cardStyle = { width: PHONE_CARD_WIDTH * Math.min(Math.max(fontScale, 1), 1.7) };
+  const cardStyle = {
+    flexGrow: 0,
+    width: PHONE_CARD_WIDTH * Math.min(Math.max(fontScale, 1), 1.7),
+  };
   return (
     <Section title={title} action={action}>
-      <FlatList
+      <ScrollView
         horizontal
-        data={items}
-        keyExtractor={({ product }) => product.sku}
-        renderItem={({ item }) => (
-          <ProductCard {...item} showsImage={showsImages} style={cardStyle} />
-        )}
-        initialNumToRender={3}
         showsHorizontalScrollIndicator={false}
         style={styles.scroller}
         contentContainerStyle={styles.scrollerContent}
-      />
+      >
+        {items.map((item) => (
+          <ProductCard
+            key={item.product.sku}
+            {...item}
+            showsImage={showsImages}
+            style={cardStyle}
+          />
+        ))}
+      </ScrollView>
     </Section>
   );
 }

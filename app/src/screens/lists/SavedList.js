@@ -36,16 +36,17 @@ function SkippedItemsNotice({ items }) {
   );
 }
 
-/** The footer, which adds `selectedItems` to the cart, or all of `items` if none is selected. */
-function AddToCartBar({ items, selectedItems }) {
+/** The footer. `items` are the selected items if `hasSelection`, and otherwise the whole list. */
+function AddToCartBar({ items, hasSelection }) {
   const isDesktop = useIsDesktop();
-  const [skippedItems, setSkippedItems] = useState([]);
-  const hasSelection = selectedItems.length > 0;
-  const requestedItems = hasSelection ? selectedItems : items;
-  const availableItems = requestedItems.filter(isAvailable);
+  const [requestedSkus, setRequestedSkus] = useState([]);
+  const availableItems = items.filter(isAvailable);
+  const skippedItems = items.filter(
+    (item) => !isAvailable(item) && requestedSkus.includes(item.sku),
+  );
 
   async function addRequestedItems() {
-    setSkippedItems(requestedItems.filter((item) => !isAvailable(item)));
+    setRequestedSkus(items.map(({ sku }) => sku));
     await addToCart(availableItems);
   }
 
@@ -74,9 +75,9 @@ export default function SavedList({ list, onRefresh }) {
   const [isAddingParts, setIsAddingParts] = useState(false);
   const isEditable = canEditList(user, list);
   const hasItems = list.items.length > 0;
-  const quotedItems = (
-    selection.selectedItems.length > 0 ? selection.selectedItems : list.items
-  ).filter(isAvailable);
+  const hasSelection = selection.selectedItems.length > 0;
+  const targetItems = hasSelection ? selection.selectedItems : list.items;
+  const quotedItems = targetItems.filter(isAvailable);
 
   const toolbar = (
     <Row wrap>
@@ -137,9 +138,7 @@ export default function SavedList({ list, onRefresh }) {
           />
         )}
         empty={emptyState}
-        footer={
-          hasItems && <AddToCartBar items={list.items} selectedItems={selection.selectedItems} />
-        }
+        footer={hasItems && <AddToCartBar items={targetItems} hasSelection={hasSelection} />}
         onRefresh={onRefresh}
       />
       {isAddingParts && (

@@ -5,6 +5,7 @@ import Card from '../../components/Card';
 import MenuRow from '../../components/MenuRow';
 import Text from '../../components/Text';
 import useAction from '../../hooks/useAction';
+import useCurrentTime from '../../hooks/useCurrentTime';
 import useGo from '../../hooks/useGo';
 import useOnline from '../../hooks/useOnline';
 import { api } from '../../services/api';
@@ -83,9 +84,10 @@ function NoteCard({ title, note }) {
   );
 }
 
-/** A quote in any status but draft. The time left is counted from `fetchedAtMs`. */
-export default function LockedQuote({ quote, fetchedAtMs, onRefresh }) {
+/** A quote in any status but draft. */
+export default function LockedQuote({ quote, onRefresh }) {
   const go = useGo();
+  const nowMs = useCurrentTime();
   const isInCart = useCart(({ lines }) => isQuoteInCart(quote, lines));
   const hasMainAction = canConvertQuote(quote) || canCopyQuote(quote);
   return (
@@ -93,7 +95,7 @@ export default function LockedQuote({ quote, fetchedAtMs, onRefresh }) {
       quote={quote}
       top={
         <>
-          <QuoteStatusNotice quote={quote} isInCart={isInCart} fetchedAtMs={fetchedAtMs} />
+          <QuoteStatusNotice quote={quote} isInCart={isInCart} nowMs={nowMs} />
           {quote.orderId && (
             <Card rows>
               <MenuRow

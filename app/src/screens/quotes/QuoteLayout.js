@@ -4,7 +4,7 @@ import { formatQuoteNumber } from '@keyway/rules/quotes';
 import Card from '../../components/Card';
 import Divider from '../../components/Divider';
 import Fact from '../../components/Fact';
-import LineControls, { LINE_COLUMNS } from '../../components/LineControls';
+import LineControls, { LINE_COLUMNS, READ_ONLY_COLUMNS } from '../../components/LineControls';
 import LinesHeading from '../../components/LinesHeading';
 import ListScreen from '../../components/ListScreen';
 import Pill from '../../components/Pill';
@@ -79,7 +79,7 @@ export default function QuoteLayout({ quote, editor, mainAction, actions, ...lis
           {actions}
         </>
       }
-      heading={<LinesHeading columns={LINE_COLUMNS} />}
+      heading={<LinesHeading columns={editor ? LINE_COLUMNS : READ_ONLY_COLUMNS} />}
       items={quote.lines}
       keyOf={({ sku }) => sku}
       renderItem={(line) => <QuoteLine line={line} editor={editor} />}

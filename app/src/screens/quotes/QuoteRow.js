@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { formatDate, formatMoney, plural } from '@keyway/rules/format';
+import { formatMoney, plural } from '@keyway/rules/format';
 import { formatQuoteNumber } from '@keyway/rules/quotes';
 import Column from '../../components/Column';
 import Icon from '../../components/Icon';
@@ -8,13 +8,7 @@ import Pill from '../../components/Pill';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
-import { STATUS_STYLES, formatTimeLeft } from './quoteStatus';
-
-function describeTiming(quote) {
-  if (quote.status === 'priced') return formatTimeLeft(quote.expiresAt);
-  if (quote.orderId) return 'Ordered';
-  return formatDate(quote.submittedAt ?? quote.createdAt);
-}
+import { STATUS_STYLES, describeQuoteTiming } from './quoteStatus';
 
 /** A quote summary from GET /quotes. Other props go to the Touchable. */
 export default function QuoteRow({ quote, ...touchableProps }) {
@@ -34,7 +28,7 @@ export default function QuoteRow({ quote, ...touchableProps }) {
           {firstProduct?.name ?? 'No parts yet'}
         </Text>
         <Text variant="small" color="quiet" numberOfLines={1}>
-          {[plural(lineCount, 'item'), describeTiming(quote), createdByName].join(' · ')}
+          {[plural(lineCount, 'item'), describeQuoteTiming(quote), createdByName].join(' · ')}
         </Text>
       </Column>
       <Icon name="chevron-forward" size={18} />

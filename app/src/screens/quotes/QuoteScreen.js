@@ -15,16 +15,17 @@ export default function QuoteScreen({ route }) {
   const query = useApiQuery(getQuotePath(route.params.id), undefined, {
     refetchInterval: getPollInterval,
   });
-  const quote = query.data;
+  // The query keeps its last data after another member deletes the draft.
+  const quote = query.error?.status === 404 ? undefined : query.data;
 
   if (!quote) {
     return (
       <Screen title="Quote">
-        <QueryState query={query} />
+        <QueryState query={{ ...query, data: quote }} />
       </Screen>
     );
   }
   if (quote.status === 'draft')
     return <DraftQuote key={quote.id} quote={quote} onRefresh={query.refetch} />;
-  return <LockedQuote quote={quote} fetchedAtMs={query.dataUpdatedAt} onRefresh={query.refetch} />;
+  return <LockedQuote quote={quote} onRefresh={query.refetch} />;
 }

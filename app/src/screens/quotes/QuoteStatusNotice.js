@@ -5,7 +5,7 @@ import { useUser } from '../../stores/session';
 import { formatTimeLeft } from './quoteStatus';
 
 /** Says where a quote that is no longer a draft stands, and what to do next. */
-export default function QuoteStatusNotice({ quote, isInCart, fetchedAtMs }) {
+export default function QuoteStatusNotice({ quote, isInCart, nowMs }) {
   const user = useUser();
 
   if (quote.status === 'submitted') {
@@ -39,7 +39,7 @@ export default function QuoteStatusNotice({ quote, isInCart, fetchedAtMs }) {
     );
   }
 
-  const timeLeft = formatTimeLeft(quote.expiresAt, fetchedAtMs);
+  const timeLeft = formatTimeLeft(quote.expiresAt, nowMs);
   const title =
     quote.savingsCents > 0
       ? `You save ${formatMoney(quote.savingsCents)} off list price`

@@ -6,14 +6,17 @@ import Chip from '../../components/Chip';
 import ChipBar from '../../components/ChipBar';
 import EmptyState from '../../components/EmptyState';
 import ListScreen from '../../components/ListScreen';
+import { TABLE_FROM } from '../../components/ProductRow';
 import useAction from '../../hooks/useAction';
 import useGo from '../../hooks/useGo';
+import useIsDesktop from '../../hooks/useIsDesktop';
 import useOnline from '../../hooks/useOnline';
 import usePagedQuery from '../../hooks/usePagedQuery';
 import { api } from '../../services/api';
 import { QUOTE_DEPENDENT_PATHS, cacheQuote } from './quoteRequests';
 import QuoteRow from './QuoteRow';
 import { QUOTE_POLL_INTERVAL_MS, STATUS_STYLES } from './quoteStatus';
+import { QuoteTableHeading, QuoteTableRow } from './QuoteTable';
 
 function formatChipTitle(status, quoteCount) {
   const { title } = STATUS_STYLES[status];
@@ -39,6 +42,8 @@ function StatusFilter({ selectedStatus, counts, onChange }) {
 export default function QuotesScreen({ navigation, route }) {
   const go = useGo();
   const isOnline = useOnline();
+  const isTable = useIsDesktop(TABLE_FROM);
+  const RowComponent = isTable ? QuoteTableRow : QuoteRow;
   const status = QUOTE_STATUSES.find((candidate) => candidate === route.params?.status);
   const query = usePagedQuery(
     '/quotes',
@@ -74,9 +79,10 @@ export default function QuotesScreen({ navigation, route }) {
           onChange={(newStatus) => navigation.setParams({ status: newStatus })}
         />
       }
+      heading={isTable && <QuoteTableHeading />}
       query={query}
       renderItem={(quote) => (
-        <QuoteRow quote={quote} onPress={() => go('Quote', { id: quote.id })} />
+        <RowComponent quote={quote} onPress={() => go('Quote', { id: quote.id })} />
       )}
       empty={
         <EmptyState

@@ -1,4 +1,4 @@
-import { plural } from '@keyway/rules/format';
+import { formatDate, plural } from '@keyway/rules/format';
 
 /** How often a screen polls while it shows a quote that the sales desk may change. */
 export const QUOTE_POLL_INTERVAL_MS = 5000;
@@ -21,4 +21,10 @@ export function formatTimeLeft(expiresAt, nowMs = Date.now()) {
   if (hours >= 48) return `${plural(Math.floor(hours / 24), 'day')} left`;
   if (hours >= 1) return `${plural(hours, 'hour')} left`;
   return `${plural(Math.max(minutes, 0), 'minute')} left`;
+}
+
+export function describeQuoteTiming(quote) {
+  if (quote.status === 'priced') return formatTimeLeft(quote.expiresAt);
+  if (quote.orderId) return 'Ordered';
+  return formatDate(quote.submittedAt ?? quote.createdAt);
 }
