@@ -47,3 +47,21 @@ test('a declined quote is copied to a new draft @phone', async ({ keyway, page, 
 
   await expect(page.getByRole('textbox', { name: /^Quantity of/ })).toHaveValue('100');
 });
+
+test('a product is added to an existing draft from its page @phone', async ({
+  keyway,
+  page,
+  openAs,
+}) => {
+  const buyer = await keyway.addUser();
+  const { number } = await addQuote(keyway, buyer);
+  const { sku } = await keyway.addProduct({ name: 'Ball Valve', packQty: 4 });
+  await openAs(buyer, `/products/${sku}`);
+
+  await getButton(page, 'Add to quote').click();
+  await page.getByRole('button', { name: `Q-${number}` }).click();
+  await getButton(page, 'View quote').click();
+
+  await expect(page.getByRole('heading', { name: `Quote Q-${number}` })).toBeVisible();
+  await expect(page.getByRole('textbox', { name: 'Quantity of Ball Valve' })).toHaveValue('4');
+});

@@ -55,17 +55,14 @@ test('submit saves a note whose autosave has not run yet', async () => {
   expect(quote.note).toBe('Needed by Friday');
 });
 
-test('submit is not sent when a pending quantity edit fails', async () => {
+test('submit is not sent when the save of a typed quantity fails', async () => {
   const quote = await openDraft();
-  const requestRejecters = [];
   server.addRoutes({
-    'PUT /quotes/:id/lines': () => new Promise((resolve, reject) => requestRejecters.push(reject)),
+    'PUT /quotes/:id/lines': () => Promise.reject(conflict('failed', 'The edit failed.')),
   });
-  fireEvent.press(screen.getByLabelText('More of Hex Head Cap Screw'));
+  fireEvent.changeText(screen.getByLabelText('Quantity of Hex Head Cap Screw'), '500');
   fireEvent.press(screen.getByLabelText('Submit quote'));
-  await screen.findByDisplayValue('6');
 
-  requestRejecters[0](conflict('failed', 'The edit failed.'));
-  await screen.findByDisplayValue('5');
+  await screen.findByText(/One of your changes was not saved/);
   expect(quote.status).toBe('draft');
 });

@@ -6,6 +6,7 @@ import useIsDesktop from '../../hooks/useIsDesktop';
 import useOnline from '../../hooks/useOnline';
 import { useUser } from '../../stores/session';
 import SearchBox from '../catalog/SearchBox';
+import SearchOverlay from '../catalog/SearchOverlay';
 import HomeSections from './HomeSections';
 import Shortcuts from './Shortcuts';
 
@@ -37,6 +38,7 @@ export default function HomeScreen() {
     <Screen
       title="Home"
       header={isDesktop ? <Greeting /> : <SearchBox />}
+      overlay={<SearchOverlay />}
       onRefresh={query.refetch}
     >
       {!isDesktop && <Shortcuts />}

@@ -1,6 +1,7 @@
 import { plural } from '@keyway/rules/format';
 import useGo from '../../hooks/useGo';
 import useIsDesktop from '../../hooks/useIsDesktop';
+import ApprovalsCard from '../purchasing/ApprovalsCard';
 import DeliveryBanner from './DeliveryBanner';
 import FrequentPreview from './FrequentPreview';
 import Grid from './Grid';
@@ -28,6 +29,7 @@ export default function HomeSections({ home, isStale }) {
   };
   return (
     <>
+      <ApprovalsCard count={home.pendingApprovalCount} />
       <Grid columnCount={isDesktop ? 2 : 1} gap={isDesktop ? 'md' : 'sm'}>
         <DeliveryBanner delivery={home.delivery} isStale={isStale} />
         <StatusCard quoteCounts={home.quoteCounts} latestOrder={home.latestOrder} />

@@ -38,6 +38,7 @@ export default function useDraftEditor(quote) {
   const path = getQuotePath(quote.id);
   const [typedNote, setTypedNote] = useState(null);
   const noteTimer = useRef(null);
+  const hasFailedEdit = useRef(false);
   const [pendingSaves] = useState(() => new Set());
   // Mutations with the same scope run one at a time.
   const saveMutation = useMutation({
@@ -51,6 +52,9 @@ export default function useDraftEditor(quote) {
     pendingSaves.add(pendingSave);
     try {
       await pendingSave;
+    } catch (error) {
+      hasFailedEdit.current = true;
+      throw error;
     } finally {
       pendingSaves.delete(pendingSave);
       if (pendingSaves.size === 0) invalidate(...QUOTE_DEPENDENT_PATHS);
@@ -85,11 +89,15 @@ export default function useDraftEditor(quote) {
     }, NOTE_SAVE_DELAY_MS);
   }
 
-  /** Rejects without submitting if a pending edit fails. */
+  /** The first call after a failed edit rejects, because submitting cannot be undone. */
   async function submitDraft() {
     clearTimeout(noteTimer.current);
-    await Promise.all(pendingSaves);
+    await Promise.allSettled(pendingSaves);
     if (typedNote !== null) await api.patch(path, { note: typedNote });
+    if (hasFailedEdit.current) {
+      hasFailedEdit.current = false;
+      throw new Error('One of your changes was not saved. Check the quote, then submit again.');
+    }
     return api.post(`${path}/submit`);
   }
 
