@@ -16,17 +16,28 @@ const { drawTurnedPart } = require('../graphics/turned-parts');
 const { castIron, paper, rubber, white, zinc, blue } = FINISHES;
 
 /** Draws a wheel of radius 240 that stands on its edge, turned slightly to the left. */
-function drawWheel({ finish, thickness, face, tilt = 0.86, bore = { radius: 40, finish: zinc } }) {
+function drawWheel({
+  finish,
+  thickness,
+  face,
+  surface = 'smooth',
+  tilt = 0.86,
+  bore = { radius: 40, finish: zinc },
+}) {
   return applyRotation(
     -12,
     drawTurnedPart({
       finish,
       tilt,
       bore,
-      face: [drawGrain(traceEllipse(0, 0, 240), 0.36), face],
-      sections: [{ length: thickness, radius: 240, surface: 'grain' }],
+      face,
+      sections: [{ length: thickness, radius: 240, surface }],
     }),
   );
+}
+
+function drawAbrasiveRing(innerRadius) {
+  return drawGrain(traceEllipse(0, 0, 240) + traceEllipse(0, 0, innerRadius), 0.36);
 }
 
 function drawFlapDisc(finish) {
@@ -40,7 +51,7 @@ function drawFlapDisc(finish) {
     thickness: 24,
     face: [
       repeatRadially(40, flap),
-      drawGrain(traceEllipse(0, 0, 240), 0.3),
+      drawAbrasiveRing(130),
       drawDisc(132, rubber),
       drawText('FLAP DISC', 0, -76, 28, 'white'),
       drawText('METAL', 0, 102, 26, '#fac50f'),
@@ -54,7 +65,12 @@ function drawSandingDisc(finish) {
     drawFill(traceEllipse(0, -132, 21), '#f1f2f4'),
     drawStroke(traceEllipse(0, -132, 21), getToneColor(finish, -0.7), 2.5),
   ];
-  return drawWheel({ finish, thickness: 6, bore: null, face: repeatRadially(8, dustHole) });
+  return drawWheel({
+    finish,
+    thickness: 6,
+    bore: null,
+    face: [drawAbrasiveRing(0), repeatRadially(8, dustHole)],
+  });
 }
 
 function drawCutOffWheel(finish) {
@@ -63,6 +79,7 @@ function drawCutOffWheel(finish) {
     finish: castIron,
     thickness: 7,
     face: [
+      drawAbrasiveRing(176),
       mesh,
       drawDisc(178, finish),
       applyClip(
@@ -80,8 +97,10 @@ function drawGrindingWheel(finish) {
   return drawWheel({
     finish,
     thickness: 70,
+    surface: 'grain',
     tilt: 0.74,
     face: [
+      drawAbrasiveRing(126),
       drawDisc(128, paper),
       drawStroke(traceEllipse(0, 0, 116), getToneColor(blue, 0), 14),
       drawText('BENCH', 0, -56, 34, '#12408c'),

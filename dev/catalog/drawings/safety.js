@@ -38,7 +38,7 @@ const GLOVE_OUTLINE = `M-78,250 C-74,200 -76,170 -92,130 C-112,90 -150,56 -186,2
 function drawHardHatShell(finish, brim) {
   const shell =
     'M-186,50 C-196,-90 -110,-182 20,-182 C150,-182 232,-90 232,56 C190,104 -80,130 -186,50Z';
-  const crest = `M-172,30 C-174,-96 -96,-192 20,-192 C62,-192 98,-182 126,-162
+  const crest = `M-172,30 C-174,-96 -96,-192 20,-192 C62,-192 100,-176 128,-154
     C30,-176 -52,-90 -62,62 Q-124,58 -172,30Z`;
   const ridge = 'M-142,24 C-140,-110 -56,-204 56,-192 C-36,-184 -102,-100 -108,36Z';
   const shadow = getToneColor(finish, -0.9);
@@ -67,7 +67,7 @@ function drawHardHatShell(finish, brim) {
       applyOffset(6, 2, drawSoftStroke(ridge, shadow, 16, 0.5)),
     ),
     drawFill(ridge, createFlatPaint(finish, 0.12)),
-    drawSoftStroke('M-126,-30 C-116,-100 -80,-152 -30,-178', 'white', 12, 0.85),
+    applyClip(ridge, drawGlow(-92, -112, 80, 110, 'white', 0.85)),
     ['M44,72 L112,64 L114,100 L44,110Z', 'M168,52 L208,38 L212,70 L170,88Z'].map((slot) =>
       drawPlate(slot, finish, { depth: [4, 4], tone: -0.25 }),
     ),

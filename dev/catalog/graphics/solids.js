@@ -4,6 +4,7 @@ const { createFlatPaint, getToneColor } = require('./finishes');
 const {
   applyClip,
   applyOffset,
+  applyRotation,
   drawFill,
   drawStroke,
   registerDefinition,
@@ -14,6 +15,7 @@ const {
 // Tones from a tube's edge to its highlight.
 const METAL_TUBE_TONES = [-0.6, 0.1, -0.35, -0.7, -0.35, 0.05, 0.45, 0.85, 1];
 const PLASTIC_TUBE_TONES = [-0.7, -0.48, -0.3, -0.17, -0.06, 0.02, 0.1, 0.25, 0.65];
+const HATCHING_EXTENT = 500;
 const GRAIN_TILE_SIZE = 90;
 
 /** Draws a feathered stroke from translucent layers; librsvg distorts blur filters when rotated. */
@@ -102,19 +104,20 @@ function drawTube(centerline, finish, diameter, cap = 'round') {
   });
 }
 
-/** Returns a paint that tiles `drawing`, rotated by `degrees`. */
-function createPatternPaint(tileSize, degrees, drawing) {
-  const attributes = `width="${tileSize}" height="${tileSize}" patternUnits="userSpaceOnUse" patternTransform="rotate(${degrees})"`;
-  return registerDefinition('pattern', attributes, drawing);
-}
-
 /** Overlays `outline` with parallel grooves: file teeth, knurling or knit. */
 function drawHatching(outline, spacing, degrees, opacity) {
-  const groove = [
-    drawStroke(`M${spacing * 0.25},0 V${spacing}`, 'black', spacing * 0.34),
-    drawStroke(`M${spacing * 0.6},0 V${spacing}`, 'white', spacing * 0.2, { opacity: 0.7 }),
+  // Each dash of one very wide stroke is a line. This renders much faster than a rotated pattern.
+  const drawLines = (color, offset, width) =>
+    drawStroke(`M${offset - HATCHING_EXTENT},0 H${HATCHING_EXTENT}`, color, 2 * HATCHING_EXTENT, {
+      opacity,
+      cap: 'butt',
+      dashes: `${width} ${spacing - width}`,
+    });
+  const grooves = [
+    drawLines('black', 0, spacing * 0.34),
+    drawLines('white', spacing * 0.42, spacing * 0.15),
   ];
-  return drawFill(outline, createPatternPaint(spacing, degrees, groove), opacity);
+  return applyClip(outline, applyRotation(degrees, grooves));
 }
 
 /** Overlays `outline` with the speckle of abrasive grain or a sand casting. */
@@ -126,7 +129,8 @@ function drawGrain(outline, opacity) {
     drawFill(repeatDrawing(600, traceSpeck).join(''), 'black'),
     drawFill(repeatDrawing(350, traceSpeck).join(''), 'white', 0.8),
   ];
-  return drawFill(outline, createPatternPaint(GRAIN_TILE_SIZE, 0, specks), opacity);
+  const attributes = `width="${GRAIN_TILE_SIZE}" height="${GRAIN_TILE_SIZE}" patternUnits="userSpaceOnUse"`;
+  return drawFill(outline, registerDefinition('pattern', attributes, specks), opacity);
 }
 
 module.exports = {

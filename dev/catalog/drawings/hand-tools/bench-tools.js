@@ -186,8 +186,8 @@ function drawFile(finish) {
     drawPlate('M0,-10 Q26,-12 36,-29 H330 L470,-23 V23 L330,29 H36 Q26,12 0,10Z', toolSteel, {
       depth: [-2, 7],
     }),
-    drawHatching(teeth, 6, 25, 0.5),
-    drawHatching(teeth, 8, -40, 0.25),
+    drawHatching(teeth, 4.5, 25, 0.45),
+    drawHatching(teeth, 6, -40, 0.15),
     applyTransform('scale(0.85)', drawToolHandle(finish)),
     drawFill(traceRectangle(-8, -22, 22, 44, 4), createRoundPaint(chrome)),
   );
