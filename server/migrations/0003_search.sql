@@ -136,9 +136,9 @@ SELECT key, unnest(string_to_array(value, '|')) FROM json_each_text('{
 
   "shcs": "socket head cap screw|socket cap screw|socket head screw",
   "bhcs": "button head cap screw|button socket cap screw",
-  "bhscs": "button head socket cap screw|button socket cap screw",
-  "fhcs": "flat head cap screw|flat socket cap screw",
-  "fhscs": "flat head socket cap screw|flat socket cap screw",
+  "bhscs": "button head socket cap screw|button socket cap screw|button head socket screw",
+  "fhcs": "flat head cap screw|flat socket cap screw|flat head socket screw",
+  "fhscs": "flat head socket cap screw|flat socket cap screw|flat head socket screw",
   "hcs": "hex cap screw|hex bolt", "hhcs": "hex head cap screw|hex cap screw|hex bolt",
   "hex bolt": "hex head cap screw", "sss": "socket set screw", "cp": "cup point",
   "ms": "machine screw", "phms": "pan head machine screw", "fhms": "flat head machine screw",
@@ -170,7 +170,21 @@ SELECT key, unnest(string_to_array(value, '|')) FROM json_each_text('{
   "lh": "left hand", "rh": "right hand", "pk": "pack", "pc": "piece", "pcs": "piece",
   "allen wrench": "hex key", "allen key": "hex key", "crescent wrench": "adjustable wrench",
   "recip": "reciprocating", "hi vis": "high visibility", "moulding": "molding",
-  "fridge": "refrigerator"
+  "fridge": "refrigerator", "vac": "vacuum", "coax": "coaxial", "lp": "propane",
+  "osb": "oriented strand board", "pt": "pressure treated", "ext": "exterior|extension",
+  "elec": "electric|electrical", "temp": "temperature", "bath": "bathroom",
+
+  "glue": "adhesive", "caulk": "sealant", "sealer": "sealant", "lube": "lubricant",
+  "garbage": "trash|waste", "outside": "outdoor|exterior", "inside": "indoor|interior",
+  "electrical": "electric", "wooden": "wood", "rectangle": "rectangular", "stove": "range",
+  "sheetrock": "drywall", "drywall": "gypsum", "sawzall": "reciprocating saw",
+  "shop vac": "wet dry vacuum", "weed eater": "string trimmer", "weed whacker": "string trimmer",
+  "nail gun": "nailer", "staple gun": "stapler", "power washer": "pressure washer",
+  "vise grip": "locking pliers", "box cutter": "utility knife", "spanner": "wrench",
+  "zerk": "grease fitting", "snap ring": "retaining ring", "circlip": "retaining ring",
+  "roll pin": "spring pin", "velcro": "hook and loop", "spigot": "hose bibb|sillcock",
+  "smoke detector": "smoke alarm", "sandpaper": "sanding sheet", "hot water heater": "water heater",
+  "one": "1|single", "two": "2", "three": "3", "four": "4"
 }');
 
 CREATE FUNCTION publish_shorthand_change() RETURNS trigger LANGUAGE plpgsql AS $$

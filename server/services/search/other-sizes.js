@@ -1,7 +1,7 @@
 const { loadProductRows } = require('./search-products');
 const { readPosting } = require('./storage/format');
 const { toFamilyKey } = require('./storage/keys');
-const { isSizeToken, sortBySize } = require('./text/size-order');
+const { separateSizeTokens, sortBySize } = require('./text/size-order');
 const { normalizeText, tokenize } = require('./text/tokenize');
 
 const MAX_SIZES = 40;
@@ -18,8 +18,9 @@ function sliceAround(items, index, count) {
 function extractLabel(name, firstToken, lastToken) {
   const normalized = normalizeText(name);
   const text = normalized.length === name.length ? name : normalized;
-  const start = text[firstToken.start - 1] === '#' ? firstToken.start - 1 : firstToken.start;
-  return text.slice(start, lastToken.end);
+  // The tokens of "#10" and "X-Large" start after these prefixes.
+  const prefix = text.slice(0, firstToken.start).match(/(#|\bx+-)$/i)?.[0] ?? '';
+  return prefix + text.slice(firstToken.start, lastToken.end);
 }
 
 /** Returns how many leading tokens all `tokenLists` share, leaving at least one in each list. */
@@ -55,7 +56,7 @@ async function loadFamilyMembers(db, product) {
     sliceAround(familyIds, familyIds.indexOf(product.id), MAX_FAMILY_MEMBERS),
   ]);
   return rows
-    .map((row) => ({ ...row, sizeTokens: tokenize(row.name).filter(isSizeToken) }))
+    .map((row) => ({ ...row, ...separateSizeTokens(tokenize(row.name)) }))
     .filter((member) => member.sizeTokens.length > 0);
 }
 

@@ -40,6 +40,8 @@ async function executeSearch(reader, accountId, criteria) {
   const filters = await loadFilters(reader, { brands: [], specs: [], ...criteria });
   const match = await matchQuery(reader, accountId, criteria.q, {
     isExhaustive: filters.size > 0 || ordering !== 'relevance',
+    // In price order, a partial match could precede the products that have every word.
+    canPad: ordering === 'relevance',
     clauseWeights: after?.clauseWeights,
     modelTiers: criteria.modelTiers,
   });

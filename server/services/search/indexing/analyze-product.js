@@ -8,7 +8,9 @@ const { findHeadIndex, isSearchable, tokenize } = require('../text/tokenize');
 const MAX_TERM_CHARS = 40;
 const MAX_SPEC_CHARS = 200;
 const MAX_PHRASE_WORDS = 4;
-const MAX_NAME_LENGTH = 255;
+const MAX_NAME_WORD_COUNT = 255;
+/** In the vocabulary, "self-tapping" lets the misspelled compound "selftaping" be corrected. */
+const HYPHENATED_WORD = /\b[a-z]{1,20}-[a-z]{2,20}\b/gi;
 const ACCESSORY_MARKERS = new Set(['for', 'with', 'without']);
 
 const isIndexable = (token) => isSearchable(token) && token.text.length <= MAX_TERM_CHARS;
@@ -96,35 +98,48 @@ function collectFilterKeys(document, category, brandId) {
   return postingKeys;
 }
 
-/** Returns the phrases that end in the head noun: "screw", "cap screw", "head cap screw". */
-function collectPhrases(nameTokens, headIndex) {
-  const phrases = [];
-  for (let index = headIndex; index >= 0 && phrases.length < MAX_PHRASE_WORDS; index -= 1) {
-    const token = nameTokens[index];
-    if (token.kind !== 'word' || !isIndexable(token)) break;
-    phrases.push(index === headIndex ? token.text : `${token.text} ${phrases.at(-1)}`);
-  }
-  return phrases;
+/** Returns the consecutive words that end in the head noun. */
+function selectTitleTokens(nameTokens) {
+  const leadingTokens = nameTokens.slice(0, findHeadIndex(nameTokens) + 1);
+  const breakIndex = leadingTokens.findLastIndex(
+    (token) => token.kind !== 'word' || !isIndexable(token),
+  );
+  return leadingTokens.slice(breakIndex + 1);
+}
+
+function collectTitleKeys(titleTokens, mfrName) {
+  const brandTerms = fieldCache.memo(mfrName ?? '').terms;
+  const leadToken = titleTokens.find((token) => !brandTerms.includes(token.term));
+  if (!leadToken) return [];
+  return [keys.toLeadKey(leadToken.term), keys.toHeadKey(titleTokens.at(-1).term)];
+}
+
+/** Returns the endings of the title: "screw", "cap screw", "head cap screw". */
+function collectPhrases(titleTokens) {
+  const words = titleTokens.slice(-MAX_PHRASE_WORDS).map((token) => token.text);
+  return words.map((word, index) => words.slice(index).join(' '));
 }
 
 /**
- * Returns `{ postingKeys, words, phrases, nameLength }` for `document`, which is the parsed result
+ * Returns `{ postingKeys, words, phrases, nameWordCount }` for `document`, which is the parsed result
  * of the SQL function build_search_document. `postingKeys` can contain duplicates.
  */
 function analyzeProduct(document, category, brandId) {
   const nameTokens = tokenize(document.name);
   const indexableTokens = nameTokens.filter(isIndexable);
-  const headIndex = findHeadIndex(nameTokens);
-  const phrases = collectPhrases(nameTokens, headIndex);
+  const titleTokens = selectTitleTokens(nameTokens);
   const { postingKeys, words } = collectTextEntries(document, nameTokens, category);
   postingKeys.push(
     ...collectWordOrderKeys(indexableTokens),
     ...collectFilterKeys(document, category, brandId),
+    ...collectTitleKeys(titleTokens, document.mfrName),
     keys.toFamilyKey(document, nameTokens),
   );
-  if (phrases.length > 0) postingKeys.push(keys.toHeadKey(nameTokens[headIndex].term));
-  const nameLength = Math.min(indexableTokens.length, MAX_NAME_LENGTH);
-  return { postingKeys, words, phrases, nameLength };
+  for (const compound of document.name.match(HYPHENATED_WORD) ?? [])
+    words.add(compound.toLowerCase());
+  const wordTokens = indexableTokens.filter((token) => token.kind === 'word');
+  const nameWordCount = Math.min(wordTokens.length, MAX_NAME_WORD_COUNT);
+  return { postingKeys, words, phrases: collectPhrases(titleTokens), nameWordCount };
 }
 
 module.exports = { MAX_SPEC_CHARS, analyzeProduct };

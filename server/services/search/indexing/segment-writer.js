@@ -93,7 +93,7 @@ class SegmentWriter {
     const { brandId, analysis } = this.#analyzeDocument(document);
     this.#columns.setValue('categoryId', productId, document.categoryId);
     this.#columns.setValue('brandId', productId, brandId);
-    this.#columns.setValue('nameLength', productId, analysis.nameLength);
+    this.#columns.setValue('nameWordCount', productId, analysis.nameWordCount);
     if (document.discontinued) return [];
     this.#words.adjustCounts(analysis.words, 1);
     this.#phrases.adjustCounts(analysis.phrases, 1);

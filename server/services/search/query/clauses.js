@@ -4,9 +4,11 @@ const { toMeasureKey, toPairKey, toTermKey } = require('../storage/keys');
 const { findHeadIndex, isSearchable, tokenize } = require('../text/tokenize');
 const { IMPLICIT_UNITS } = require('../text/units');
 const { toSingular, toStem } = require('../text/word-forms');
+const { PREFIX_CHARS } = require('./dictionary');
 const { listSegmentations } = require('./spelling');
 
 const MAX_SYNONYM_TOKENS = 5;
+const MAX_DERIVED_TERMS = 3;
 
 /**
  * `strength` is 'exact', 'variant' (matches, but ranks lower) or 'fallback' (matches only if no
@@ -29,6 +31,14 @@ function listMeasureAlternatives({ term, unit }) {
   ];
 }
 
+/** Returns frequent terms that extend or shorten `term`: "sealant" for "seal", "coax" for "coaxial". */
+function listDerivedTerms({ termsByPrefix }, term) {
+  const stem = toStem(term);
+  return (termsByPrefix.get(stem.slice(0, PREFIX_CHARS)) ?? [])
+    .filter((other) => other !== term && (other.startsWith(stem) || term.startsWith(other)))
+    .slice(0, MAX_DERIVED_TERMS);
+}
+
 function listWordVariants(dictionary, { term, text }) {
   const inflections = (dictionary.termsByStem.get(toStem(term)) ?? [])
     .filter((inflection) => inflection !== term)
@@ -36,7 +46,10 @@ function listWordVariants(dictionary, { term, text }) {
   const compounds = listSegmentations(dictionary, text, 2)
     .filter((parts) => parts.length === 2 && dictionary.countsByTerm.has(term))
     .map((parts) => createAdjacentAlternative(...parts.map(toSingular)));
-  return [...inflections, ...compounds];
+  const derivations = listDerivedTerms(dictionary, term).map((derived) =>
+    createAlternative('fallback', [derived]),
+  );
+  return [...inflections, ...compounds, ...derivations];
 }
 
 function listAlternatives(dictionary, token) {
@@ -129,9 +142,7 @@ async function evaluateQuery(reader, query, matchesByPartNumber = new Map()) {
 /** Returns the products that satisfy all `clauses`. No clauses match no products. */
 function intersectClauses(reader, clauses) {
   if (clauses.length === 0) return reader.createBitmap();
-  const matches = reader.intersectBitmaps(clauses.map((clause) => clause.matches));
-  if (!matches.isEmpty) return matches;
-  return reader.intersectBitmaps(clauses.map((clause) => clause.relaxedMatches));
+  return reader.intersectBitmaps(clauses.map((clause) => clause.matches));
 }
 
 module.exports = { MAX_SYNONYM_TOKENS, evaluateQuery, intersectClauses };

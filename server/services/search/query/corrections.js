@@ -5,85 +5,81 @@ const { findSpellingCandidates, scoreCandidate } = require('./spelling');
 
 /** Bounds the work for a long query. */
 const MAX_CHECKED_WORDS = 8;
-const CONTEXT_WEIGHT = 4;
+const CONTEXT_WEIGHT = 6;
+const FULL_MATCH_BONUS = 1;
 /** A word that the catalog contains is replaced only by a candidate of at most this cost. */
 const MAX_KNOWN_WORD_COST = 1;
+/** A costlier candidate is accepted only if it occurs with another word of the query. */
+const MAX_UNSUPPORTED_COST = 1.25;
 
-const hasMatches = (clause) => !clause.relaxedMatches.isEmpty;
-
-/** Returns the spelling candidates for `token` that match a product, each with its `matches`. */
-async function loadCandidates(reader, token, maxCost = Infinity) {
-  const { dictionary } = reader.snapshot;
-  const candidates = findSpellingCandidates(dictionary, token.text).filter(
-    ({ cost }) => cost <= maxCost,
-  );
-  const listForms = (term) => [[term], ...(dictionary.synonyms.get(term) ?? [])];
+/** Adds `matches` to each of the spelling `candidates`. */
+async function loadCandidateMatches(reader, candidates) {
+  const { synonyms } = reader.snapshot.dictionary;
+  const listForms = (term) => [[term], ...(synonyms.get(term) ?? [])];
   const matchForm = (terms) => reader.intersectBitmaps(reader.getPostings(terms.map(toTermKey)));
   const matchTerm = (term) => reader.unionBitmaps(listForms(term).map(matchForm));
 
   const terms = candidates.flatMap((candidate) => candidate.terms);
   await reader.loadPostings(terms.flatMap(listForms).flat().map(toTermKey));
-  return candidates
-    .map((candidate) => ({
-      ...candidate,
-      token,
-      matches: reader.intersectBitmaps(candidate.terms.map(matchTerm)),
-    }))
-    .filter((candidate) => !candidate.matches.isEmpty);
+  return candidates.map((candidate) => ({
+    ...candidate,
+    matches: reader.intersectBitmaps(candidate.terms.map(matchTerm)),
+  }));
 }
 
-function scoreInContext({ matches, cost }, contextClauses) {
-  let score = scoreCandidate({ productCount: matches.size, cost });
-  for (const { relaxedMatches } of contextClauses) {
+function scoreInContext({ matches, cost }, context) {
+  let support = matches.intersects(context.matches) ? FULL_MATCH_BONUS : 0;
+  for (const clause of context.clauses) {
     const overlap =
-      matches.andCardinality(relaxedMatches) / Math.min(matches.size, relaxedMatches.size);
-    score += CONTEXT_WEIGHT * overlap ** 0.25;
+      matches.andCardinality(clause.matches) / Math.min(matches.size, clause.matches.size);
+    support += CONTEXT_WEIGHT * overlap ** 0.25;
   }
-  return score;
+  const isUnsupported = context.clauses.length > 0 && support === 0;
+  if (isUnsupported && cost > MAX_UNSUPPORTED_COST) return -Infinity;
+  return scoreCandidate({ productCount: matches.size, cost }) + support;
 }
 
-const selectBest = (candidates) => candidates.toSorted((a, b) => b.score - a.score).slice(0, 1);
+/**
+ * Returns the best replacement for the word of `clause`, or null. A word that the catalog contains
+ * competes with its candidates, since it can be an error too ("bell valve").
+ */
+async function correctWord(reader, clause, context) {
+  const isKnown = !clause.matches.isEmpty;
+  const candidates = findSpellingCandidates(reader.snapshot.dictionary, clause.token.text, {
+    maxCost: isKnown ? MAX_KNOWN_WORD_COST : Infinity,
+    minProductCount: clause.matches.size + 1,
+  });
+  let bestText = null;
+  let bestScore = isKnown
+    ? scoreInContext({ matches: clause.matches, cost: 0 }, context)
+    : -Infinity;
+  for (const candidate of await loadCandidateMatches(reader, candidates)) {
+    if (candidate.matches.isEmpty) continue;
+    const score = scoreInContext(candidate, context);
+    if (score <= bestScore) continue;
+    bestText = candidate.text;
+    bestScore = score;
+  }
+  return bestText;
+}
 
-const selectWordClauses = (clauses) =>
-  clauses.filter((clause) => clause.token.kind === 'word').slice(0, MAX_CHECKED_WORDS);
-
-/** Returns corrections `{ token, text }` for the words of `clauses` that match no product. */
-async function correctUnknownWords(reader, clauses) {
-  const contextClauses = clauses.filter(hasMatches);
+/** Returns `{ token, text }` for each word of `clauses` that should be replaced, in query order. */
+async function findCorrections(reader, clauses) {
+  const { shorthands } = reader.snapshot.dictionary;
+  const wordClauses = clauses.filter(
+    ({ token }) => token.kind === 'word' && !shorthands.has(token.term),
+  );
   const corrections = [];
-  for (const { token } of selectWordClauses(clauses.filter((clause) => !hasMatches(clause)))) {
-    const candidates = await loadCandidates(reader, token);
-    const scored = candidates.map((candidate) => ({
-      ...candidate,
-      score: scoreInContext(candidate, contextClauses),
-    }));
-    corrections.push(...selectBest(scored));
+  for (const clause of wordClauses.slice(0, MAX_CHECKED_WORDS)) {
+    const otherClauses = clauses.filter((other) => other !== clause && !other.matches.isEmpty);
+    const context = { clauses: otherClauses, matches: intersectClauses(reader, otherClauses) };
+    const text = await correctWord(reader, clause, context);
+    if (text) corrections.push({ token: clause.token, text });
   }
   return corrections;
 }
 
-/**
- * Handles a typing error that is itself a catalog word, as in "bell valve". Returns at most one
- * correction: to a more frequent word with which some product satisfies all `clauses`.
- */
-async function correctKnownWord(reader, clauses) {
-  const scored = [];
-  for (const clause of selectWordClauses(clauses)) {
-    const context = intersectClauses(
-      reader,
-      clauses.filter((other) => other !== clause),
-    );
-    if (context.isEmpty || reader.snapshot.dictionary.shorthands.has(clause.token.term)) continue;
-    for (const candidate of await loadCandidates(reader, clause.token, MAX_KNOWN_WORD_COST)) {
-      const productCount = candidate.matches.andCardinality(context);
-      if (productCount === 0 || candidate.matches.size <= clause.matches.size) continue;
-      scored.push({ ...candidate, score: scoreCandidate({ productCount, cost: candidate.cost }) });
-    }
-  }
-  return selectBest(scored);
-}
-
-/** Returns normalized `query` with `corrections`, which are in query order, applied. */
+/** Returns normalized `query` with the result of `findCorrections` applied. */
 function applyCorrections(query, corrections) {
   let corrected = query;
   for (const { token, text } of corrections.toReversed()) {
@@ -92,4 +88,4 @@ function applyCorrections(query, corrections) {
   return corrected;
 }
 
-module.exports = { applyCorrections, correctKnownWord, correctUnknownWords, hasMatches };
+module.exports = { applyCorrections, findCorrections };

@@ -5,6 +5,8 @@ const { toSingular, toStem } = require('../text/word-forms');
 /** Rarer entries are still searchable, but are not offered as corrections or suggestions. */
 const MAX_WORDS = 80_000;
 const MAX_PHRASES = 50_000;
+/** The length of the keys of `termsByPrefix`. */
+const PREFIX_CHARS = 4;
 
 function appendValue(map, key, value) {
   if (map.has(key)) map.get(key).push(value);
@@ -47,9 +49,14 @@ async function loadDictionary(db) {
   const shorthandRows = await db.all('SELECT shorthand, expansion FROM search_shorthand');
   const countsByTerm = new Map();
   const termsByStem = new Map();
+  const termsByPrefix = new Map();
   for (const { text, productCount } of words) {
     const term = toSingular(text);
-    if (!countsByTerm.has(term)) appendValue(termsByStem, toStem(term), term);
+    if (!countsByTerm.has(term)) {
+      appendValue(termsByStem, toStem(term), term);
+      if (term.length >= PREFIX_CHARS)
+        appendValue(termsByPrefix, term.slice(0, PREFIX_CHARS), term);
+    }
     countsByTerm.set(term, (countsByTerm.get(term) ?? 0) + productCount);
   }
   return {
@@ -58,9 +65,11 @@ async function loadDictionary(db) {
     phrases,
     countsByTerm,
     termsByStem,
+    termsByPrefix,
     shorthands: new Set(shorthandRows.map((row) => extractTerms(row.shorthand).join(' '))),
+    expansions: shorthandRows.map((row) => extractTerms(row.expansion)),
     synonyms: buildSynonyms(shorthandRows),
   };
 }
 
-module.exports = { loadDictionary, toLetterMask };
+module.exports = { PREFIX_CHARS, loadDictionary, toLetterMask };

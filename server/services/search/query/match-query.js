@@ -1,11 +1,19 @@
 // Combines the part number, model and text matches of a query.
 const { normalizeText } = require('../text/tokenize');
+const { toSingular } = require('../text/word-forms');
 const { matchText } = require('./match-text');
 const { isSizeNotation, matchEmbeddedNumbers, matchPartNumber } = require('./part-numbers');
-const { loadSignals } = require('./signals');
 
 /** Exceeds any text score. Each tier weighs twice as much as the next. */
-const LOWEST_TIER_WEIGHT = 2 ** 20;
+const LOWEST_TIER_WEIGHT = 2 ** 19;
+
+/** Splits the unknown words of `q` at their capitals, as in "HxJamNut". */
+function splitCamelCase({ countsByTerm }, q) {
+  return q.replace(/[a-z]+/gi, (word) => {
+    if (countsByTerm.has(toSingular(word.toLowerCase()))) return word;
+    return word.replace(/(?<=..)(?=[A-Z][a-z])(?!.s$)/g, ' ');
+  });
+}
 
 /** Returns the match result of an empty query: every product on sale. */
 function matchAllProducts(reader) {
@@ -28,9 +36,10 @@ function matchAllProducts(reader) {
  * - `signals`: the input of `selectPage`
  * - `isTruncated`: true if more products have the prefix than `matches` contains
  */
-async function matchQuery(reader, accountId, q, { isExhaustive, clauseWeights, modelTiers = [] }) {
+async function matchQuery(reader, accountId, q, options) {
+  const { isExhaustive, canPad, clauseWeights, modelTiers = [] } = options;
   if (!q) return matchAllProducts(reader);
-  const query = normalizeText(q);
+  const query = normalizeText(splitCamelCase(reader.snapshot.dictionary, q));
   const numbers = await matchPartNumber(reader, accountId, q, { isExhaustive });
   const tiers = [
     ...numbers.exactTiers.map((matches) => ({ matchType: 'exact_number', matches })),
@@ -41,15 +50,19 @@ async function matchQuery(reader, accountId, q, { isExhaustive, clauseWeights, m
     tiers.some((tier) => !tier.matches.isEmpty) || (hasDigit && !numbers.prefixMatches.isEmpty);
   const text = await matchText(reader, query, {
     canRelax: !isIdentified,
+    canPad,
     matchesByPartNumber: await matchEmbeddedNumbers(reader, accountId, query),
     clauseWeights,
   });
 
   // A word or a size that products contain is not also read as the start of a part number.
-  const hasLiteralMatches = !text.matches.isEmpty && !text.isNearest && !text.correctedQuery;
+  const hasLiteralMatches = !text.fullMatches.isEmpty && !text.correctedQuery;
   const usesPrefix = !hasLiteralMatches || (hasDigit && !isSizeNotation(query));
   if (usesPrefix) tiers.push({ matchType: 'number_prefix', matches: numbers.prefixMatches });
-  tiers.push({ matchType: 'text', matches: text.matches });
+  tiers.push(
+    { matchType: 'text', matches: text.fullMatches },
+    { matchType: 'partial', matches: text.matches },
+  );
 
   const tierSignals = tiers
     .toReversed()
@@ -58,10 +71,7 @@ async function matchQuery(reader, accountId, q, { isExhaustive, clauseWeights, m
     ...text,
     matches: reader.restrictToSnapshot(reader.unionBitmaps(tiers.map((tier) => tier.matches))),
     tiers,
-    signals: [
-      ...tierSignals,
-      ...(await loadSignals(reader, text.matches.isEmpty ? [] : text.clauses)),
-    ],
+    signals: [...tierSignals, ...text.signals],
     isTruncated: usesPrefix && numbers.isTruncated,
   };
 }

@@ -1,64 +1,76 @@
 const { evaluateQuery, intersectClauses } = require('./clauses');
-const {
-  applyCorrections,
-  correctKnownWord,
-  correctUnknownWords,
-  hasMatches,
-} = require('./corrections');
+const { applyCorrections, findCorrections } = require('./corrections');
 const { findNearestProducts } = require('./nearest');
-const { calculateClauseWeight } = require('./signals');
+const { selectPage } = require('./page');
+const { calculateClauseWeight, loadSignals } = require('./signals');
 
-/** Corrects `query` until a product has all its words. Returns `{ query, clauses, corrections }`. */
-async function correctQuery(reader, initial, matchesByPartNumber) {
-  let { query, clauses } = initial;
-  const corrections = [];
-  async function acceptCorrections(accepted) {
-    if (accepted.length === 0) return;
-    corrections.push(...accepted.map(({ token, text }) => ({ from: token.text, to: text })));
-    query = applyCorrections(query, accepted);
-    clauses = await evaluateQuery(reader, query, matchesByPartNumber);
-  }
+/** A shorter result list is padded to this length with partial matches. */
+const MIN_RESULT_COUNT = 10;
 
-  await acceptCorrections(await correctUnknownWords(reader, clauses));
-  const knownClauses = clauses.filter(hasMatches);
-  if (intersectClauses(reader, knownClauses).isEmpty) {
-    await acceptCorrections(await correctKnownWord(reader, knownClauses));
-  }
-  return { query, clauses, corrections };
+/** Evaluates `query`, and corrects its spelling if `canRelax` is true and nothing matches. */
+async function evaluateWithCorrections(reader, query, { canRelax, matchesByPartNumber }) {
+  const clauses = await evaluateQuery(reader, query, matchesByPartNumber);
+  const fullMatches = intersectClauses(reader, clauses);
+  const corrections = fullMatches.isEmpty && canRelax ? await findCorrections(reader, clauses) : [];
+  if (corrections.length === 0) return { clauses, fullMatches, corrections, correctedQuery: null };
+
+  const correctedQuery = applyCorrections(query, corrections);
+  const correctedClauses = await evaluateQuery(reader, correctedQuery, matchesByPartNumber);
+  return {
+    clauses: correctedClauses,
+    fullMatches: intersectClauses(reader, correctedClauses),
+    corrections: corrections.map(({ token, text }) => ({ from: token.text, to: text })),
+    correctedQuery,
+  };
+}
+
+/** Drops the words that no product has. If that is not enough, returns the nearest products. */
+function relaxClauses(reader, clauses) {
+  const knownClauses = clauses.filter((clause) => !clause.relaxedMatches.isEmpty);
+  const matches = intersectClauses(reader, knownClauses);
+  return matches.isEmpty ? findNearestProducts(reader, clauses) : matches;
+}
+
+function padWithPartialMatches(reader, matches, { clauses, signals }) {
+  const candidates = reader.subtractBitmap(findNearestProducts(reader, clauses), matches);
+  const { ids } = selectPage(
+    reader,
+    reader.restrictToSnapshot(candidates),
+    { clauses, signals },
+    {
+      ordering: 'relevance',
+      limit: MIN_RESULT_COUNT - matches.size,
+    },
+  );
+  return reader.unionBitmaps([matches, reader.createBitmap(ids)]);
 }
 
 /**
- * Matches normalized `query` against the text of products. If no product has every word and
- * `canRelax` is true, it corrects the spelling, and then falls back to the nearest products.
- * `clauseWeights`, from a cursor, replaces the calculated weights.
+ * Matches normalized `query` against the text of products. Options:
+ * - `canRelax`: if no product has every word, correct the spelling, then use the nearest products
+ * - `canPad`: with `canRelax`, append partial matches to a short result list
+ * - `matchesByPartNumber`: see `evaluateQuery`
+ * - `clauseWeights`: the weights from a cursor, which replace the calculated ones
  *
- * Returns `{ matches, clauses, corrections, correctedQuery, isNearest }`.
+ * Returns `{ matches, fullMatches, clauses, signals, corrections, correctedQuery, isNearest }`.
  */
-async function matchText(reader, query, { canRelax, matchesByPartNumber, clauseWeights }) {
-  let parsed = {
-    query,
-    clauses: await evaluateQuery(reader, query, matchesByPartNumber),
-    corrections: [],
-  };
-  let matches = intersectClauses(reader, parsed.clauses);
-  if (matches.isEmpty && canRelax) {
-    parsed = await correctQuery(reader, parsed, matchesByPartNumber);
-    matches = intersectClauses(reader, parsed.clauses);
-  }
-  const clauses = parsed.clauses.map((clause, index) => ({
+async function matchText(reader, query, options) {
+  const { canRelax, canPad, clauseWeights } = options;
+  const evaluation = await evaluateWithCorrections(reader, query, options);
+  const clauses = evaluation.clauses.map((clause, index) => ({
     ...clause,
     weight: clauseWeights?.[index] ?? calculateClauseWeight(clause, reader.snapshot.onSale.size),
   }));
 
-  const knownClauses = clauses.filter(hasMatches);
-  const isNearest = matches.isEmpty && canRelax && knownClauses.length > 0;
-  if (isNearest) {
-    matches = intersectClauses(reader, knownClauses);
-    if (matches.isEmpty) matches = findNearestProducts(reader, knownClauses);
+  const isNearest = evaluation.fullMatches.isEmpty && canRelax;
+  let matches = isNearest ? relaxClauses(reader, clauses) : evaluation.fullMatches;
+  if (matches.isEmpty) return { ...evaluation, matches, clauses, signals: [], isNearest: false };
+
+  const signals = await loadSignals(reader, clauses);
+  if (canRelax && canPad && matches.size < MIN_RESULT_COUNT) {
+    matches = padWithPartialMatches(reader, matches, { clauses, signals });
   }
-  const { corrections } = parsed;
-  const correctedQuery = corrections.length > 0 ? parsed.query : null;
-  return { matches, clauses, corrections, correctedQuery, isNearest };
+  return { ...evaluation, matches, clauses, signals, isNearest };
 }
 
 module.exports = { matchText };

@@ -1,34 +1,52 @@
-// Finds the nearest products when none satisfies every clause.
+// Finds the products that satisfy most of a query. A product's coverage is the total weight of the
+// clauses that it satisfies.
 const { scanScores } = require('./scan');
 
-/** A near match has at least this share of the clause weight that the best product has. */
-const MIN_COVERAGE_RATIO = 0.75;
+const MIN_COVERAGE_RATIO = 0.45;
 
 const sumWeights = (signals) => signals.reduce((sum, signal) => sum + signal.weight, 0);
 
-/** Returns a superset of the near matches, so that frequent terms alone are not scanned. */
-function selectCandidates(reader, signals) {
-  const rarestFirst = signals.toSorted((a, b) => b.weight - a.weight);
-  let intersection = rarestFirst[0].matches;
-  let attainableWeight = 0;
-  for (const { matches, weight } of rarestFirst) {
+/** Returns a coverage that some product has. `signals` are in descending order of weight. */
+function estimateBestCoverage(reader, signals) {
+  let intersection = signals[0].matches;
+  let coverage = 0;
+  for (const { matches, weight } of signals) {
     if (!intersection.intersects(matches)) continue;
     intersection = reader.intersectBitmaps([intersection, matches]);
-    attainableWeight += weight;
+    coverage += weight;
   }
-  const essentialSignals = rarestFirst.filter(
-    (signal, index) =>
-      sumWeights(rarestFirst.slice(index)) >= attainableWeight * MIN_COVERAGE_RATIO,
-  );
-  return reader.unionBitmaps(essentialSignals.map((signal) => signal.matches));
+  return coverage;
 }
 
-function findMaxScore({ ids, firstId, scores }) {
-  let maxScore = 0;
-  for (let index = 0; index < ids.length; index += 1) {
-    maxScore = Math.max(maxScore, scores[ids[index] - firstId]);
+/**
+ * Returns a superset of the products with at least `minCoverage`, so that the products that have
+ * only frequent terms are not scanned. `signals` are in descending order of weight.
+ */
+function selectCandidates(reader, signals, minCoverage) {
+  const groups = [];
+  for (const [index, heaviest] of signals.entries()) {
+    // The group holds the products whose heaviest signal is `heaviest`.
+    const remaining = signals.slice(index);
+    const slack = sumWeights(remaining) - minCoverage;
+    if (slack < 0) break;
+    const required = remaining.filter((signal) => signal === heaviest || signal.weight > slack);
+    groups.push(reader.intersectBitmaps(required.map((signal) => signal.matches)));
   }
-  return maxScore;
+  return reader.unionBitmaps(groups);
+}
+
+function updateBestProduct(best, { ids, firstId, scores }) {
+  for (let index = 0; index < ids.length; index += 1) {
+    const coverage = scores[ids[index] - firstId];
+    if (coverage > best.coverage) Object.assign(best, { id: ids[index], coverage });
+  }
+}
+
+function findBestProduct(reader, signals) {
+  const candidates = selectCandidates(reader, signals, estimateBestCoverage(reader, signals));
+  const best = { id: 0, coverage: -1 };
+  for (const scan of scanScores(reader, candidates, signals)) updateBestProduct(best, scan);
+  return best;
 }
 
 /** Overwrites the start of `ids` with the ids that have at least `minScore`, and returns them. */
@@ -42,20 +60,29 @@ function retainIds({ ids, firstId, scores }, minScore) {
   return ids.subarray(0, retainedCount);
 }
 
-/** Returns the products that cover most of the weight of `clauses`, each of which has matches. */
+/**
+ * Returns the products with at least MIN_COVERAGE_RATIO of the best coverage of `clauses`.
+ * Each has every number that the best product has, so no other size is offered beside a right one.
+ */
 function findNearestProducts(reader, clauses) {
-  const signals = clauses.map(({ relaxedMatches, weight }) => ({
-    matches: relaxedMatches,
-    weight,
-  }));
-  const candidates = selectCandidates(reader, signals);
-  let maxScore = 0;
-  for (const scan of scanScores(reader, candidates, signals)) {
-    maxScore = Math.max(maxScore, findMaxScore(scan));
-  }
+  const signals = clauses
+    .filter((clause) => !clause.relaxedMatches.isEmpty)
+    .map(({ token, relaxedMatches, weight }) => ({ token, matches: relaxedMatches, weight }))
+    .sort((a, b) => b.weight - a.weight);
   const nearest = reader.createBitmap();
+  if (signals.length === 0) return nearest;
+
+  const best = findBestProduct(reader, signals);
+  const minCoverage = best.coverage * MIN_COVERAGE_RATIO;
+  const numberMatches = signals
+    .filter(({ token, matches }) => token.kind !== 'word' && matches.has(best.id))
+    .map((signal) => signal.matches);
+  const candidates = reader.intersectBitmaps([
+    selectCandidates(reader, signals, minCoverage),
+    ...numberMatches,
+  ]);
   for (const scan of scanScores(reader, candidates, signals)) {
-    nearest.addMany(retainIds(scan, maxScore * MIN_COVERAGE_RATIO));
+    nearest.addMany(retainIds(scan, minCoverage));
   }
   return nearest;
 }

@@ -1,7 +1,7 @@
 // Selects one page of matches. Products are ordered by descending rank, then by ascending id.
 const { invalid } = require('../../../utils/app-error');
 const { scanScores } = require('./scan');
-const { NAME_TOKEN_PENALTY } = require('./signals');
+const { NAME_WORD_PENALTY } = require('./signals');
 
 const MAX_CLAUSE_WEIGHT = 5000;
 
@@ -29,8 +29,8 @@ function decodeCursor(cursor) {
 
 /** A product's rank is its score plus `factor` times its value in column `columnName`. */
 const ORDERINGS = {
-  relevance: { columnName: 'nameLength', factor: -NAME_TOKEN_PENALTY },
-  catalog: { columnName: 'nameLength', factor: 0 },
+  relevance: { columnName: 'nameWordCount', factor: -NAME_WORD_PENALTY },
+  catalog: { columnName: 'nameWordCount', factor: 0 },
   price_asc: { columnName: 'priceCents', factor: -1 },
   price_desc: { columnName: 'priceCents', factor: 1 },
 };

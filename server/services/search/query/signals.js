@@ -1,19 +1,29 @@
 // Relevance is the sum of the weights of the signals that a product matches, less a penalty for the
 // length of its name. Weights are integers, so that a cursor can hold a score exactly.
-const { toDimensionKey, toHeadKey, toPairKey, toSecondaryKey } = require('../storage/keys');
+const {
+  toDimensionKey,
+  toHeadKey,
+  toLeadKey,
+  toPairKey,
+  toSecondaryKey,
+} = require('../storage/keys');
 
 const BASE_CLAUSE_WEIGHT = 200;
 const RARITY_WEIGHT = 100;
 const HEAD_CLAUSE_FACTOR = 1.2;
-const NUMBER_CLAUSE_FACTOR = 0.9;
+const NUMBER_CLAUSE_FACTOR = 0.8;
 
+/** The share of a clause's weight that a fallback alternative earns. */
+const FALLBACK_SHARE = 0.7;
+const UNREQUESTED_QUALIFIER_WEIGHT = -100;
 const EXACT_FORM_WEIGHT = 200;
 const SECONDARY_FIELD_WEIGHT = -150;
 const ADJACENT_PAIR_WEIGHT = 150;
 const DIMENSION_WEIGHT = 100;
 const SAME_HEAD_WEIGHT = 250;
-const OTHER_HEAD_WEIGHT = 150;
-const NAME_TOKEN_PENALTY = 10;
+const OTHER_HEAD_WEIGHT = 80;
+const LEAD_WORD_WEIGHT = 40;
+const NAME_WORD_PENALTY = 10;
 
 /** Returns the weight of `clause`, which grows with its inverse document frequency. */
 function calculateClauseWeight(clause, productCount) {
@@ -35,16 +45,34 @@ function listPairKeysBetween(firstClause, secondClause) {
   );
 }
 
+/**
+ * Returns the pairs that turn expansion `terms` into that of a more specific shorthand, such as
+ * "flat socket" (FHSCS) for "socket cap screw" (SHCS).
+ */
+function listQualifierKeys({ expansions }, terms) {
+  return expansions
+    .filter((expansion) => terms.every((term, index) => term === expansion[index + 1]))
+    .map((expansion) => toPairKey(expansion[0], expansion[1]));
+}
+
 /** Returns the signals of `clause` as `{ keys, weight }`. A product matches any of the `keys`. */
-function listPostingSignals(clause, nextClause) {
+function listPostingSignals(dictionary, clause, nextClause) {
   const { token, alternatives, isHead } = clause;
   const lastTerms = alternatives.map(({ terms }) => terms.at(-1));
   const phrases = alternatives.map(({ terms }) => terms).filter((terms) => terms.length > 2);
   const signals = [
     { keys: lastTerms.slice(0, 1).map(toSecondaryKey), weight: SECONDARY_FIELD_WEIGHT },
     { keys: phrases.map((terms) => toPairKey(terms[0], terms[1])), weight: ADJACENT_PAIR_WEIGHT },
+    {
+      keys: phrases.flatMap((terms) => listQualifierKeys(dictionary, terms)),
+      weight: UNREQUESTED_QUALIFIER_WEIGHT,
+    },
   ];
   if (token.kind === 'word') {
+    signals.push({
+      keys: alternatives.map(({ terms }) => toLeadKey(terms[0])),
+      weight: LEAD_WORD_WEIGHT,
+    });
     signals.push({
       keys: lastTerms.map(toHeadKey),
       weight: isHead ? SAME_HEAD_WEIGHT : OTHER_HEAD_WEIGHT,
@@ -62,11 +90,18 @@ function listPostingSignals(clause, nextClause) {
 /** Returns the ranking signals of weighted `clauses`, as `{ matches, weight }`. */
 async function loadSignals(reader, clauses) {
   const postingSignals = clauses.flatMap((clause, index) =>
-    listPostingSignals(clause, clauses[index + 1]),
+    listPostingSignals(reader.snapshot.dictionary, clause, clauses[index + 1]),
   );
   await reader.loadPostings(postingSignals.flatMap((signal) => signal.keys));
   return [
-    ...clauses.map((clause) => ({ matches: clause.relaxedMatches, weight: clause.weight })),
+    ...clauses.map((clause) => ({
+      matches: clause.relaxedMatches,
+      weight: Math.round(clause.weight * FALLBACK_SHARE),
+    })),
+    ...clauses.map((clause) => ({
+      matches: clause.matches,
+      weight: Math.round(clause.weight * (1 - FALLBACK_SHARE)),
+    })),
     ...clauses.map((clause) => ({ matches: clause.exactMatches, weight: EXACT_FORM_WEIGHT })),
     ...postingSignals.map(({ keys, weight }) => ({
       matches: reader.unionBitmaps(reader.getPostings([...new Set(keys)])),
@@ -75,4 +110,4 @@ async function loadSignals(reader, clauses) {
   ];
 }
 
-module.exports = { NAME_TOKEN_PENALTY, calculateClauseWeight, loadSignals };
+module.exports = { NAME_WORD_PENALTY, calculateClauseWeight, loadSignals };

@@ -28,8 +28,8 @@ function countBits(mask) {
 }
 
 /** Returns the words that start with `word` or are within its maximum edit cost. */
-function findSimilarWords({ words, letterMasks }, word) {
-  const maxCost = getMaxEditCost(word);
+function findSimilarWords({ words, letterMasks }, word, limits) {
+  const maxCost = Math.min(getMaxEditCost(word), limits.maxCost);
   const maxEdits = Math.round(maxCost);
   const mask = toLetterMask(word);
   const candidates = [];
@@ -37,6 +37,7 @@ function findSimilarWords({ words, letterMasks }, word) {
     // The letter masks reject most words before the edit cost is calculated.
     if (countBits(mask & ~letterMasks[index]) > Math.min(maxEdits, 2)) continue;
     const { text, productCount } = words[index];
+    if (productCount < limits.minProductCount) break;
     let cost = text.startsWith(word) ? COMPLETION_COST : Infinity;
     if (
       Math.abs(text.length - word.length) <= maxEdits &&
@@ -94,16 +95,22 @@ function findSplits(dictionary, word) {
 /** A candidate is more probable if more products contain it and its edit `cost` is lower. */
 const scoreCandidate = ({ productCount, cost }) => Math.log(productCount) - COST_WEIGHT * cost;
 
-/** Returns the most probable replacements for `word` as `{ text, terms, cost }`, best first. */
-function findSpellingCandidates(dictionary, word) {
+/**
+ * Returns the most probable replacements for `word` as `{ text, terms, cost }`, best first.
+ * `limits` is `{ maxCost, minProductCount }`.
+ */
+function findSpellingCandidates(dictionary, word, limits) {
   if (word.length < MIN_WORD_CHARS || word.length > MAX_WORD_CHARS) return [];
   const candidates = [
-    ...findSimilarWords(dictionary, word),
+    ...findSimilarWords(dictionary, word, limits),
     ...findSimilarShorthands(dictionary, word),
     ...findSplits(dictionary, word),
   ];
   return candidates
     .filter((candidate) => toSingular(candidate.text) !== toSingular(word))
+    .filter(
+      ({ cost, productCount }) => cost <= limits.maxCost && productCount >= limits.minProductCount,
+    )
     .sort((a, b) => scoreCandidate(b) - scoreCandidate(a))
     .slice(0, MAX_CANDIDATES)
     .map(({ text, cost }) => ({ text, cost, terms: extractTerms(text) }))

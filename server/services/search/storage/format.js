@@ -9,7 +9,7 @@ const COLUMN_TYPES = {
   categoryId: Uint32Array,
   brandId: Uint32Array,
   priceCents: Uint32Array,
-  nameLength: Uint8Array,
+  nameWordCount: Uint8Array,
 };
 
 const getSegment = (productId) => Math.floor(productId / SEGMENT_SIZE);

@@ -1,7 +1,7 @@
 // The keys of search_postings. Each key names a set of products that are on sale.
 const { hash } = require('node:crypto');
 const { crc32 } = require('node:zlib');
-const { isSizeToken } = require('../text/size-order');
+const { separateSizeTokens } = require('../text/size-order');
 
 /** Word pairs share this many keys. A collision matters only on a product that has both words. */
 const PAIR_BUCKET_COUNT = 65_536;
@@ -19,6 +19,9 @@ const toSecondaryKey = (term) => `s:${term}`;
 
 /** Products whose head noun is `term`. */
 const toHeadKey = (term) => `h:${term}`;
+
+/** Products whose title (the words up to the head noun, without the brand) starts with `term`. */
+const toLeadKey = (term) => `l:${term}`;
 
 /** Products that have the number `term` with `unit`, or with no unit if `unit` is null. */
 const toMeasureKey = (term, unit) => `m:${term} ${unit ?? ''}`;
@@ -46,10 +49,8 @@ const toSpecFacetKey = (categoryId, name, value) =>
 
 /** Products of one category and brand whose `nameTokens` are equal apart from sizes. */
 function toFamilyKey({ categoryId, mfrName }, nameTokens) {
-  let family = `${categoryId} ${mfrName?.toLowerCase()}`;
-  for (const token of nameTokens) {
-    if (token.kind === 'word' && !isSizeToken(token)) family += ` ${token.term}`;
-  }
+  const terms = separateSizeTokens(nameTokens).familyTokens.map((token) => token.term);
+  const family = `${categoryId} ${mfrName?.toLowerCase()} ${terms.join(' ')}`;
   return `y:${hash('sha1', family, 'base64url').slice(0, 12)}`;
 }
 
@@ -63,6 +64,7 @@ module.exports = {
   toDimensionKey,
   toFamilyKey,
   toHeadKey,
+  toLeadKey,
   toMeasureKey,
   toPairKey,
   toSecondaryKey,

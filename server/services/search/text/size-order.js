@@ -1,4 +1,4 @@
-const { normalizeText, tokenize } = require('./tokenize');
+const { isSearchable, normalizeText, tokenize } = require('./tokenize');
 
 const UNIT_SCALES = {
   ft: 12,
@@ -20,6 +20,20 @@ const GARMENT_SIZES = [
   ['3xl', 'xxxl'],
   ['4xl'],
 ];
+const GARMENT_SIZE_INDEXES = new Map(
+  GARMENT_SIZES.flatMap((names, index) => names.map((name) => [name, index])),
+);
+const GRADE_WORDS = new Set(['class', 'gr', 'grade', 'level', 'sch', 'schedule', 'series', 'type']);
+const MATERIAL_WORDS = new Set([
+  'alloy',
+  'aluminum',
+  'brass',
+  'bronze',
+  'ss',
+  'stainless',
+  'steel',
+]);
+const ALLOY_NUMBER = /^(\d{3,4}|18-8|a[24])$/;
 const collator = new Intl.Collator('en', { numeric: true });
 
 const toScrewDiameter = (screwNumber) => 0.06 + 0.013 * screwNumber;
@@ -40,12 +54,10 @@ function getMagnitudes(token, text) {
   return isMetricThread ? [Number(token.term.slice(1)) * UNIT_SCALES.mm] : [];
 }
 
-const findGarmentSize = (text) => GARMENT_SIZES.findIndex((names) => names.includes(text));
-
 function buildSortKey(label) {
   const text = normalizeText(label);
-  const garmentSize = findGarmentSize(text);
-  if (garmentSize >= 0) return [garmentSize];
+  const garmentSize = GARMENT_SIZE_INDEXES.get(text);
+  if (garmentSize !== undefined) return [garmentSize];
   const magnitudes = tokenize(label).flatMap((token) => getMagnitudes(token, text));
   return magnitudes.length > 0 ? magnitudes : [Number.MAX_VALUE];
 }
@@ -66,10 +78,26 @@ function sortBySize(items, getLabel) {
     .map(({ item }) => item);
 }
 
-/** True for a token that can differ between the sizes of one product family. */
-function isSizeToken(token) {
-  if (token.kind === 'word') return findGarmentSize(token.term) >= 0;
-  return token.kind !== 'separator';
+function isSizeToken(token, index, tokens) {
+  if (token.kind === 'separator') return false;
+  if (token.kind === 'word') return GARMENT_SIZE_INDEXES.has(token.term);
+  if (token.unit || token.isDimension || token.kind === 'thread') return true;
+  const isAlloy = ALLOY_NUMBER.test(token.term) && MATERIAL_WORDS.has(tokens[index + 1]?.term);
+  return !isAlloy && !GRADE_WORDS.has(tokens[index - 1]?.term);
 }
 
-module.exports = { isSizeToken, sortBySize };
+/**
+ * Separates `nameTokens` into the `sizeTokens`, which can vary within a product family, and the
+ * `familyTokens`, which cannot. The numbers in "Grade 8" and "316 Stainless" are not sizes.
+ */
+function separateSizeTokens(nameTokens) {
+  const sizeTokens = [];
+  const familyTokens = [];
+  for (const [index, token] of nameTokens.entries()) {
+    if (isSizeToken(token, index, nameTokens)) sizeTokens.push(token);
+    else if (isSearchable(token)) familyTokens.push(token);
+  }
+  return { sizeTokens, familyTokens };
+}
+
+module.exports = { separateSizeTokens, sortBySize };

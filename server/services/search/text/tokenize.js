@@ -10,9 +10,9 @@ const STOP_WORDS = new Set(
 /** A number after one of these words is a label, so "grade 8 1/2" is not 8.5. */
 const LABEL_WORDS = new Set('class gr grade no number sch schedule series type'.split(' '));
 
-// Groups: a code such as "m8" or "r-30", a word, the start of a number. Otherwise punctuation.
+// Groups: a code ("m8", "r-30", the alloy "18-8"), a word, the start of a number. Else punctuation.
 const TOKEN_START =
-  /([a-wyz]-?\d+(?:\.\d+)?(?!\d*\/\d))|(\p{L}+)|(\d|(?<![a-wyz\d.])\.\d)|[,:;(]| - /gu;
+  /([a-wyz]-?\d+(?:\.\d+)?(?!\d*\/\d)|18[-/]8(?![\d/]))|(\p{L}+)|(\d|(?<![a-wyz\d.])\.\d)|[,:;(]| - /gu;
 
 function normalizeUnicode(text) {
   return text
@@ -47,6 +47,8 @@ function createToken(kind, term, text, start, end) {
   return { kind, term, text: text.slice(start, end), start, end, unit: null, isDimension: false };
 }
 
+const toCodeTerm = (code) => (/^\d/.test(code) ? code.replace('/', '-') : code.replace('-', ''));
+
 function readWordToken(text, start, word) {
   const end = start + word.length;
   if (STOP_WORDS.has(word)) return createToken('separator', word, text, start, end);
@@ -54,7 +56,8 @@ function readWordToken(text, start, word) {
 }
 
 function readNumericToken(text, start, previousToken) {
-  const isLabel = text[start - 1] === '#' || LABEL_WORDS.has(previousToken?.term);
+  const hasNumberSign = text[start - 1] === '#';
+  const isLabel = hasNumberSign || LABEL_WORDS.has(previousToken?.term);
   const number = readNumber(text, start, isLabel && !/^\d+-/.test(text.slice(start)));
   const suffix = readUnit(text, number.end);
   const end = suffix?.end ?? number.end;
@@ -66,7 +69,7 @@ function readNumericToken(text, start, previousToken) {
       return createToken('thread', `${number.term}-${thread.pitch}`, text, start, thread.end);
   }
   const token = createToken('number', number.term, text, start, end);
-  token.unit = suffix?.unit ?? null;
+  token.unit = suffix?.unit ?? (hasNumberSign ? '#' : null);
   token.isDimension = previousToken?.term === 'x' || previousToken?.term === 'by';
   return token;
 }
@@ -91,7 +94,7 @@ function tokenize(source) {
     let token;
     if (word) token = readWordToken(text, start, word);
     else if (digit) token = readNumericToken(text, start, tokens.at(-1));
-    else if (code) token = createToken('code', code.replace('-', ''), text, start, end);
+    else if (code) token = createToken('code', toCodeTerm(code), text, start, end);
     else token = createToken('separator', ',', text, start, end);
     tokens.push(token);
     TOKEN_START.lastIndex = token.end;

@@ -36,8 +36,8 @@ const UNIT_BY_SPELLING = new Map(
   ),
 );
 
-/** Catalogs often omit these units, as in "2 x 4" or "M8 x 30". */
-const IMPLICIT_UNITS = new Set(['in', 'ft', 'mm']);
+/** Catalogs often omit these units ("2 x 4", "M8 x 30"). "#" marks a numbered size. */
+const IMPLICIT_UNITS = new Set(['in', 'ft', 'mm', '#']);
 
 function toSpellingPattern(spelling) {
   const escaped = spelling.replaceAll('.', '\\.');
