@@ -127,6 +127,7 @@ SELECT key, unnest(string_to_array(value, '|')) FROM json_each_text('{
   "hss": "high speed steel", "crs": "cold rolled steel", "hrs": "hot rolled steel",
   "ci": "cast iron", "mi": "malleable iron", "al": "aluminum", "alum": "aluminum",
   "aluminium": "aluminum", "brs": "brass", "brz": "bronze", "cu": "copper", "nyl": "nylon",
+  "a2": "grade a2 stainless|304 stainless", "a4": "grade a4 stainless|316 stainless",
   "teflon": "ptfe", "nbr": "nitrile|buna n", "buna": "nitrile", "fkm": "viton",
   "pp": "polypropylene", "pu": "polyurethane", "plexiglass": "acrylic sheet",
 
@@ -149,7 +150,8 @@ SELECT key, unnest(string_to_array(value, '|')) FROM json_each_text('{
   "wshr": "washer", "hn": "hex nut", "fhn": "finished hex nut", "nylock": "nylon insert",
   "nyloc": "nylon insert", "all thread": "threaded rod", "allthread": "threaded rod",
   "atr": "threaded rod", "lag bolt": "lag screw", "gr": "grade", "thd": "thread|threaded",
-  "unc": "coarse", "unf": "fine", "csk": "countersunk",
+  "unc": "coarse", "nc": "coarse|normally closed", "unf": "fine", "nf": "fine",
+  "csk": "countersunk",
 
   "npt": "national pipe thread|mnpt|fnpt|nptf|mpt|fpt", "mnpt": "male npt|mpt|mip",
   "fnpt": "female npt|fpt|fip", "mpt": "male pipe thread|male npt|mip",

@@ -33,9 +33,24 @@ async function* readChangedProducts(tx, firstId, lastId) {
   }
 }
 
+/** Reads one batch ahead, so that PostgreSQL works while the consumer does. */
 async function* readNewProducts(tx, firstId, lastId) {
-  for (let startId = firstId; startId <= lastId; startId += IDS_PER_BATCH) {
-    yield await tx.all(NEW_PRODUCTS_SQL, [startId, Math.min(startId + IDS_PER_BATCH - 1, lastId)]);
+  function requestBatch(startId) {
+    if (startId > lastId) return null;
+    const request = tx.all(NEW_PRODUCTS_SQL, [
+      startId,
+      Math.min(startId + IDS_PER_BATCH - 1, lastId),
+    ]);
+    // If the consumer fails first, this request is never awaited.
+    request.catch(() => {});
+    return request;
+  }
+
+  let request = requestBatch(firstId);
+  for (let startId = firstId + IDS_PER_BATCH; request; startId += IDS_PER_BATCH) {
+    const rows = await request;
+    request = requestBatch(startId);
+    yield rows;
   }
 }
 
@@ -95,7 +110,7 @@ async function updateSearchIndex(tx, { onProgress, rebuild = false } = {}) {
     await compactStockChanges(tx, writer, firstId, Math.min(lastId, lastIndexedId));
     for await (const products of readProductBatches(tx, firstId, lastId, lastIndexedId)) {
       for (const product of products) writer.indexProduct(product);
-      await writer.finishBatch();
+      await writer.flushFullBuffers();
       indexedCount += products.length;
       onProgress?.(indexedCount);
     }

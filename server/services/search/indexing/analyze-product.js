@@ -1,7 +1,7 @@
 // Derives a product's index entries. The result must depend on the document alone, because an
 // update removes the old entries by analyzing the old document again.
-const { LRUCache } = require('lru-cache');
 const keys = require('../storage/keys');
+const { memoize } = require('../text/memoize');
 const { findHeadIndex, isSearchable, tokenize } = require('../text/tokenize');
 
 /** Longer terms and spec values are not indexed, which keeps keys within the B-tree's limit. */
@@ -15,63 +15,59 @@ const ACCESSORY_MARKERS = new Set(['for', 'with', 'without']);
 
 const isIndexable = (token) => isSearchable(token) && token.text.length <= MAX_TERM_CHARS;
 
-/** Returns the `terms`, `measureKeys` and dictionary `words` of `tokens`. */
+/** Returns the `measureKeys` of `tokens`, and `entries` of `{ term, word }`. `word` can be null. */
 function analyzeTokens(tokens) {
-  const field = { terms: [], measureKeys: [], words: [] };
-  for (const token of tokens.filter(isIndexable)) {
-    field.terms.push(token.term);
-    if (token.kind === 'word') {
-      field.words.push(token.text);
-    } else if (token.kind === 'number') {
-      field.measureKeys.push(keys.toMeasureKey(token.term, token.unit));
+  const entries = [];
+  const measureKeys = [];
+  for (const token of tokens) {
+    if (!isIndexable(token)) continue;
+    entries.push({ term: token.term, word: token.kind === 'word' ? token.text : null });
+    if (token.kind === 'number') {
+      measureKeys.push(keys.toMeasureKey(token.term, token.unit));
     } else if (token.kind === 'thread') {
       for (const number of token.term.split('-')) {
-        field.terms.push(number);
-        field.measureKeys.push(keys.toMeasureKey(number, null));
+        entries.push({ term: number, word: null });
+        measureKeys.push(keys.toMeasureKey(number, null));
       }
     }
   }
-  return field;
+  return { entries, measureKeys };
 }
 
-/** Brands, category names and spec values repeat across many products. */
-const fieldCache = new LRUCache({
-  max: 20_000,
-  memoMethod: (text) => analyzeTokens(tokenize(text)),
-});
+/** Brands, models and spec values repeat across many products. */
+const analyzeSharedText = memoize((text) => analyzeTokens(tokenize(text)));
 
 /** An ancestor named like a list ("Nuts and Bolts") does not describe every product below it. */
-function selectCategoryNames(path) {
-  return path.filter((name, index) => index === path.length - 1 || !/,|&| and /i.test(name));
-}
+const analyzeCategoryPath = memoize((path) => {
+  const names = path.filter((name, index) => index === path.length - 1 || !/,|&| and /i.test(name));
+  return analyzeTokens(names.flatMap(tokenize));
+});
 
 function collectTextEntries(document, nameTokens, category) {
   const markerIndex = nameTokens.findIndex((token) => ACCESSORY_MARKERS.has(token.term));
   const mainLength = markerIndex > 0 ? markerIndex : nameTokens.length;
-  const secondaryTexts = [
-    ...selectCategoryNames(category.path),
-    ...Object.values(document.specs),
-    ...document.compatibleModels,
-  ];
+  const secondaryTexts = [...Object.values(document.specs), ...document.compatibleModels];
   const postingKeys = [];
   const terms = new Set();
-  const words = new Set();
+  const words = [];
 
   function addField(field, { isSecondary }) {
-    for (const term of field.terms) {
+    for (const { term, word } of field.entries) {
       if (terms.has(term)) continue;
       terms.add(term);
       postingKeys.push(keys.toTermKey(term));
+      if (word) words.push(word);
       if (isSecondary) postingKeys.push(keys.toSecondaryKey(term));
     }
     for (const key of field.measureKeys) postingKeys.push(key);
-    for (const word of field.words) words.add(word);
   }
 
   addField(analyzeTokens(nameTokens.slice(0, mainLength)), { isSecondary: false });
-  addField(fieldCache.memo(document.mfrName ?? ''), { isSecondary: false });
+  addField(analyzeSharedText(document.mfrName ?? ''), { isSecondary: false });
   addField(analyzeTokens(nameTokens.slice(mainLength)), { isSecondary: true });
-  for (const text of secondaryTexts) addField(fieldCache.memo(String(text)), { isSecondary: true });
+  addField(analyzeCategoryPath(category.path), { isSecondary: true });
+  for (const text of secondaryTexts)
+    addField(analyzeSharedText(String(text)), { isSecondary: true });
   return { postingKeys, words };
 }
 
@@ -107,18 +103,11 @@ function selectTitleTokens(nameTokens) {
   return leadingTokens.slice(breakIndex + 1);
 }
 
-function collectTitleKeys(titleTokens, mfrName) {
-  const brandTerms = fieldCache.memo(mfrName ?? '').terms;
-  const leadToken = titleTokens.find((token) => !brandTerms.includes(token.term));
-  if (!leadToken) return [];
-  return [keys.toLeadKey(leadToken.term), keys.toHeadKey(titleTokens.at(-1).term)];
-}
-
-/** Returns the endings of the title: "screw", "cap screw", "head cap screw". */
-function collectPhrases(titleTokens) {
-  const words = titleTokens.slice(-MAX_PHRASE_WORDS).map((token) => token.text);
+/** Returns the endings of `title`: "screw", "cap screw", "head cap screw". */
+const listTitlePhrases = memoize((title) => {
+  const words = title.split(' ').filter(Boolean).slice(-MAX_PHRASE_WORDS);
   return words.map((word, index) => words.slice(index).join(' '));
-}
+});
 
 /**
  * Returns `{ postingKeys, words, phrases, nameWordCount }` for `document`, which is the parsed result
@@ -132,14 +121,14 @@ function analyzeProduct(document, category, brandId) {
   postingKeys.push(
     ...collectWordOrderKeys(indexableTokens),
     ...collectFilterKeys(document, category, brandId),
-    ...collectTitleKeys(titleTokens, document.mfrName),
     keys.toFamilyKey(document, nameTokens),
   );
-  for (const compound of document.name.match(HYPHENATED_WORD) ?? [])
-    words.add(compound.toLowerCase());
+  if (titleTokens.length > 0) postingKeys.push(keys.toHeadKey(titleTokens.at(-1).term));
+  words.push(...(document.name.toLowerCase().match(HYPHENATED_WORD) ?? []));
+  const phrases = listTitlePhrases(titleTokens.map((token) => token.text).join(' '));
   const wordTokens = indexableTokens.filter((token) => token.kind === 'word');
   const nameWordCount = Math.min(wordTokens.length, MAX_NAME_WORD_COUNT);
-  return { postingKeys, words, phrases: collectPhrases(titleTokens), nameWordCount };
+  return { postingKeys, words, phrases, nameWordCount };
 }
 
 module.exports = { MAX_SPEC_CHARS, analyzeProduct };

@@ -21,6 +21,10 @@ class ModelWriter {
     this.#tx = tx;
   }
 
+  get bufferedRowCount() {
+    return this.#additions.length + this.#removals.length;
+  }
+
   addProduct(productId, brandId, document) {
     this.#additions.push(...toModelRows(productId, brandId, document));
   }

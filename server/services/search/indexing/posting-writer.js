@@ -2,14 +2,37 @@ const { RoaringBitmap32 } = require('roaring-wasm');
 const { decodeBitmap, encodeBitmap } = require('../storage/format');
 
 const KEYS_PER_STATEMENT = 500;
+const MAX_PENDING_IDS = 128;
 
-function addToBitmap(bitmapsByKey, key, productId) {
-  let bitmap = bitmapsByKey.get(key);
-  if (!bitmap) {
-    bitmap = new RoaringBitmap32();
-    bitmapsByKey.set(key, bitmap);
+/** A set of ids. They enter the bitmap in groups, since each call into WebAssembly is costly. */
+class IdBuffer {
+  #bitmap = null;
+  #pendingIds = [];
+
+  addId(id) {
+    this.#pendingIds.push(id);
+    if (this.#pendingIds.length === MAX_PENDING_IDS) this.toBitmap();
   }
-  bitmap.add(productId);
+
+  toBitmap() {
+    this.#bitmap ??= new RoaringBitmap32();
+    this.#bitmap.addMany(this.#pendingIds);
+    this.#pendingIds = [];
+    return this.#bitmap;
+  }
+
+  dispose() {
+    this.#bitmap?.dispose();
+  }
+}
+
+function addToBuffer(buffersByKey, key, productId) {
+  let buffer = buffersByKey.get(key);
+  if (!buffer) {
+    buffer = new IdBuffer();
+    buffersByKey.set(key, buffer);
+  }
+  buffer.addId(productId);
 }
 
 /** Buffers changes to the postings of one segment. Removals are applied before additions. */
@@ -29,11 +52,11 @@ class PostingWriter {
   }
 
   addProduct(key, productId) {
-    addToBitmap(this.#additions, key, productId);
+    addToBuffer(this.#additions, key, productId);
   }
 
   removeProduct(key, productId) {
-    addToBitmap(this.#removals, key, productId);
+    addToBuffer(this.#removals, key, productId);
   }
 
   async flushChanges() {
@@ -42,9 +65,9 @@ class PostingWriter {
     for (let start = 0; start < keys.length; start += KEYS_PER_STATEMENT) {
       await this.#writePostings(keys.slice(start, start + KEYS_PER_STATEMENT));
     }
-    for (const bitmapsByKey of [this.#additions, this.#removals]) {
-      for (const bitmap of bitmapsByKey.values()) bitmap.dispose();
-      bitmapsByKey.clear();
+    for (const buffersByKey of [this.#additions, this.#removals]) {
+      for (const buffer of buffersByKey.values()) buffer.dispose();
+      buffersByKey.clear();
     }
   }
 
@@ -67,8 +90,8 @@ class PostingWriter {
     let byteOffset = 0;
     for (const key of keys) {
       const bitmap = decodeBitmap(storedBitmaps.get(key) ?? []);
-      if (this.#removals.has(key)) bitmap.andNotInPlace(this.#removals.get(key));
-      if (this.#additions.has(key)) bitmap.orInPlace(this.#additions.get(key));
+      if (this.#removals.has(key)) bitmap.andNotInPlace(this.#removals.get(key).toBitmap());
+      if (this.#additions.has(key)) bitmap.orInPlace(this.#additions.get(key).toBitmap());
       const buffer = encodeBitmap(bitmap);
       productCounts.push(bitmap.size);
       byteOffsets.push(byteOffset);

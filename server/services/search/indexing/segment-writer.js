@@ -6,8 +6,9 @@ const { ModelWriter } = require('./model-writer');
 const { PostingWriter } = require('./posting-writer');
 const { VocabularyWriter } = require('./vocabulary-writer');
 
-/** Bounds the writer's memory on a catalog with many distinct terms. */
+/** These bound the writer's memory on a catalog with many distinct terms or models. */
 const MAX_BUFFERED_KEYS = 200_000;
+const MAX_BUFFERED_MODELS = 20_000;
 
 /** Applies product changes to every index structure of one segment. */
 class SegmentWriter {
@@ -52,10 +53,9 @@ class SegmentWriter {
     else this.#postings.addProduct(OUT_OF_STOCK_KEY, productId);
   }
 
-  /** Flushes only the buffers that must not grow with the number of products. */
-  async finishBatch() {
+  async flushFullBuffers() {
     if (this.#postings.bufferedKeyCount > MAX_BUFFERED_KEYS) await this.flushChanges();
-    else await this.#models.flushChanges();
+    else if (this.#models.bufferedRowCount > MAX_BUFFERED_MODELS) await this.#models.flushChanges();
   }
 
   async flushChanges() {

@@ -1,14 +1,8 @@
 // Relevance is the sum of the weights of the signals that a product matches, less a penalty for the
 // length of its name. Weights are integers, so that a cursor can hold a score exactly.
-const {
-  toDimensionKey,
-  toHeadKey,
-  toLeadKey,
-  toPairKey,
-  toSecondaryKey,
-} = require('../storage/keys');
+const { toDimensionKey, toHeadKey, toPairKey, toSecondaryKey } = require('../storage/keys');
 
-const BASE_CLAUSE_WEIGHT = 200;
+const BASE_CLAUSE_WEIGHT = 400;
 const RARITY_WEIGHT = 100;
 const HEAD_CLAUSE_FACTOR = 1.2;
 const NUMBER_CLAUSE_FACTOR = 0.8;
@@ -22,7 +16,6 @@ const ADJACENT_PAIR_WEIGHT = 150;
 const DIMENSION_WEIGHT = 100;
 const SAME_HEAD_WEIGHT = 250;
 const OTHER_HEAD_WEIGHT = 80;
-const LEAD_WORD_WEIGHT = 40;
 const NAME_WORD_PENALTY = 10;
 
 /** Returns the weight of `clause`, which grows with its inverse document frequency. */
@@ -69,10 +62,6 @@ function listPostingSignals(dictionary, clause, nextClause) {
     },
   ];
   if (token.kind === 'word') {
-    signals.push({
-      keys: alternatives.map(({ terms }) => toLeadKey(terms[0])),
-      weight: LEAD_WORD_WEIGHT,
-    });
     signals.push({
       keys: lastTerms.map(toHeadKey),
       weight: isHead ? SAME_HEAD_WEIGHT : OTHER_HEAD_WEIGHT,

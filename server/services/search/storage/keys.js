@@ -1,10 +1,11 @@
-// The keys of search_postings. Each key names a set of products that are on sale.
-const { hash } = require('node:crypto');
+// The keys of search_postings. Each key names a set of products that are on sale. The frequent keys
+// are memoized, because a Map lookup is several times faster with a string that it has seen before.
 const { crc32 } = require('node:zlib');
+const { memoize } = require('../text/memoize');
 const { separateSizeTokens } = require('../text/size-order');
 
-/** Word pairs share this many keys. A collision matters only on a product that has both words. */
-const PAIR_BUCKET_COUNT = 65_536;
+/** Word pairs share this many keys. A collision has only a small effect on one product's rank. */
+const PAIR_BUCKET_COUNT = 65_521;
 
 const ON_SALE_KEY = 'on-sale';
 const FEATURED_KEY = 'featured';
@@ -12,31 +13,32 @@ const REPAIR_PART_KEY = 'repair-part';
 const OUT_OF_STOCK_KEY = 'out-of-stock';
 
 /** Products that have `term` in any field. */
-const toTermKey = (term) => `t:${term}`;
+const toTermKey = memoize((term) => `t:${term}`);
 
 /** Products that have `term` only outside the main part of the name: in a spec, or after "for". */
-const toSecondaryKey = (term) => `s:${term}`;
+const toSecondaryKey = memoize((term) => `s:${term}`);
 
 /** Products whose head noun is `term`. */
-const toHeadKey = (term) => `h:${term}`;
-
-/** Products whose title (the words up to the head noun, without the brand) starts with `term`. */
-const toLeadKey = (term) => `l:${term}`;
+const toHeadKey = memoize((term) => `h:${term}`);
 
 /** Products that have the number `term` with `unit`, or with no unit if `unit` is null. */
 const toMeasureKey = (term, unit) => `m:${term} ${unit ?? ''}`;
 
 /** Products that have the number `term` after "x". */
-const toDimensionKey = (term) => `x:${term}`;
+const toDimensionKey = memoize((term) => `x:${term}`);
+
+const hashTerm = memoize((term) => crc32(term) % PAIR_BUCKET_COUNT);
+const toPairBucketKey = memoize((bucket) => `p:${bucket}`);
 
 /** Products in whose name `secondTerm` directly follows `firstTerm`. */
-const toPairKey = (firstTerm, secondTerm) =>
-  `p:${crc32(`${firstTerm} ${secondTerm}`) % PAIR_BUCKET_COUNT}`;
+function toPairKey(firstTerm, secondTerm) {
+  return toPairBucketKey((31 * hashTerm(firstTerm) + hashTerm(secondTerm)) % PAIR_BUCKET_COUNT);
+}
 
 /** Products in category `categoryId` or its descendants. */
-const toCategoryKey = (categoryId) => `c:${categoryId}`;
+const toCategoryKey = memoize((categoryId) => `c:${categoryId}`);
 
-const toBrandKey = (brandId) => `b:${brandId}`;
+const toBrandKey = memoize((brandId) => `b:${brandId}`);
 
 /** Products that match `filter`, a spec in the form "Name:Value". */
 const toSpecFilterKey = (filter) => `f:${filter}`;
@@ -50,8 +52,7 @@ const toSpecFacetKey = (categoryId, name, value) =>
 /** Products of one category and brand whose `nameTokens` are equal apart from sizes. */
 function toFamilyKey({ categoryId, mfrName }, nameTokens) {
   const terms = separateSizeTokens(nameTokens).familyTokens.map((token) => token.term);
-  const family = `${categoryId} ${mfrName?.toLowerCase()} ${terms.join(' ')}`;
-  return `y:${hash('sha1', family, 'base64url').slice(0, 12)}`;
+  return `y:${categoryId} ${crc32(`${mfrName?.toLowerCase()} ${terms.join(' ')}`)}`;
 }
 
 module.exports = {
@@ -64,7 +65,6 @@ module.exports = {
   toDimensionKey,
   toFamilyKey,
   toHeadKey,
-  toLeadKey,
   toMeasureKey,
   toPairKey,
   toSecondaryKey,

@@ -1,5 +1,6 @@
 // The tokenizer for both products and queries. A change to its output requires a new
 // INDEX_FORMAT_VERSION (see update-index.js).
+const { memoize } = require('./memoize');
 const { readNumber, readPitch } = require('./numbers');
 const { readUnit } = require('./units');
 const { toSingular } = require('./word-forms');
@@ -43,16 +44,20 @@ function normalizeText(source) {
   return text.includes('*') ? text.replaceAll('*', 'x') : text;
 }
 
-function createToken(kind, term, text, start, end) {
-  return { kind, term, text: text.slice(start, end), start, end, unit: null, isDimension: false };
+function createToken(kind, term, text, start) {
+  return { kind, term, text, start, end: start + text.length, unit: null, isDimension: false };
 }
 
 const toCodeTerm = (code) => (/^\d/.test(code) ? code.replace('/', '-') : code.replace('-', ''));
 
-function readWordToken(text, start, word) {
-  const end = start + word.length;
-  if (STOP_WORDS.has(word)) return createToken('separator', word, text, start, end);
-  return createToken('word', toSingular(word), text, start, end);
+const analyzeWord = memoize((text) => {
+  if (STOP_WORDS.has(text)) return { kind: 'separator', term: text, text };
+  return { kind: 'word', term: toSingular(text), text };
+});
+
+function readWordToken(start, word) {
+  const { kind, term, text } = analyzeWord(word);
+  return createToken(kind, term, text, start);
 }
 
 function readNumericToken(text, start, previousToken) {
@@ -66,9 +71,14 @@ function readNumericToken(text, start, previousToken) {
     const pitchIndex = text.startsWith('.-', end) ? end + 1 : end;
     const thread = readPitch(text, pitchIndex, Number(number.term));
     if (thread)
-      return createToken('thread', `${number.term}-${thread.pitch}`, text, start, thread.end);
+      return createToken(
+        'thread',
+        `${number.term}-${thread.pitch}`,
+        text.slice(start, thread.end),
+        start,
+      );
   }
-  const token = createToken('number', number.term, text, start, end);
+  const token = createToken('number', number.term, text.slice(start, end), start);
   token.unit = suffix?.unit ?? (hasNumberSign ? '#' : null);
   token.isDimension = previousToken?.term === 'x' || previousToken?.term === 'by';
   return token;
@@ -90,12 +100,11 @@ function tokenize(source) {
   for (let match = TOKEN_START.exec(text); match; match = TOKEN_START.exec(text)) {
     const [matchedText, code, word, digit] = match;
     const start = match.index;
-    const end = start + matchedText.length;
     let token;
-    if (word) token = readWordToken(text, start, word);
+    if (word) token = readWordToken(start, word);
     else if (digit) token = readNumericToken(text, start, tokens.at(-1));
-    else if (code) token = createToken('code', toCodeTerm(code), text, start, end);
-    else token = createToken('separator', ',', text, start, end);
+    else if (code) token = createToken('code', toCodeTerm(code), code, start);
+    else token = createToken('separator', ',', matchedText, start);
     tokens.push(token);
     TOKEN_START.lastIndex = token.end;
   }
