@@ -3,51 +3,68 @@ import Card from '../../components/Card';
 import Divider from '../../components/Divider';
 import Price from '../../components/Price';
 import QueryState from '../../components/QueryState';
+import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import useApiQuery from '../../hooks/useApiQuery';
 import useIsDesktop from '../../hooks/useIsDesktop';
 import { knownProduct, productPath } from '../../hooks/useProductLink';
-import Breadcrumbs from './categories/Breadcrumbs';
+import AddToListButton from '../lists/AddToListButton';
+import AddToQuoteButton from '../quotes/AddToQuoteButton';
+import ProductCribActions from '../scan/ProductCribActions';
+import Breadcrumbs, { CategoryLink } from './categories/Breadcrumbs';
 import AddToCartControls from './product/AddToCartControls';
 import Availability from './product/Availability';
 import CompatibleModels from './product/CompatibleModels';
 import DiscontinuedNotice from './product/DiscontinuedNotice';
 import OtherSizes from './product/OtherSizes';
 import Overview from './product/Overview';
-import SecondaryActions from './product/SecondaryActions';
 import Specifications from './product/Specifications';
 
 // The product link has just prefetched this response, so mounting does not request it again.
 const STALE_TIME_MS = 2000;
+
+/** A phone's header has room only for the product's own category. */
+function ProductHeader({ breadcrumbs }) {
+  if (useIsDesktop()) return <Breadcrumbs categories={breadcrumbs} />;
+  return breadcrumbs ? <CategoryLink {...breadcrumbs.at(-1)} variant="heading" /> : null;
+}
 
 /** `product` is the full product, or only the tapped row's fields until `query` has data. */
 function ProductPage({ product, query }) {
   const isDesktop = useIsDesktop();
   const [chosenQty, setChosenQty] = useState(null);
   const qty = chosenQty ?? product.packQty;
-  const hasAside = !product.discontinued && isDesktop;
-  const hasFooter = !product.discontinued && !isDesktop;
 
-  const cartControls = <AddToCartControls product={product} qty={qty} onQtyChange={setChosenQty} />;
-  const offer = (
+  const cartControls = !product.discontinued && (
+    <AddToCartControls product={product} qty={qty} onQtyChange={setChosenQty} />
+  );
+  const offer = !product.discontinued && (
     <>
       <Price product={product} variant="display" />
       <Availability product={product} qty={qty} />
       {isDesktop && <Divider />}
       {isDesktop && cartControls}
-      <SecondaryActions product={product} qty={qty} />
+      <Row wrap>
+        <AddToListButton items={[{ product, qty }]} size="sm" fill />
+        <AddToQuoteButton items={[{ product, qty }]} size="sm" fill />
+      </Row>
     </>
   );
 
   return (
     <Screen
       title={product.name}
-      header={<Breadcrumbs categories={product.breadcrumbs} />}
-      aside={hasAside && <Card>{offer}</Card>}
-      footer={hasFooter && cartControls}
+      header={<ProductHeader breadcrumbs={product.breadcrumbs} />}
+      aside={
+        <>
+          {isDesktop && offer && <Card>{offer}</Card>}
+          <ProductCribActions product={product} />
+        </>
+      }
+      footer={!isDesktop && cartControls}
       onRefresh={query.refetch}
     >
-      <Overview product={product}>{hasFooter && offer}</Overview>
+      <Overview product={product}>{!isDesktop && offer}</Overview>
       {product.discontinued && <DiscontinuedNotice product={product} />}
       <QueryState query={query}>
         {() => (

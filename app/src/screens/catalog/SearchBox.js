@@ -62,6 +62,7 @@ function Dropdown({ options }) {
  * dropdown on the desktop; on a phone the screen's SearchOverlay shows them.
  */
 export default function SearchBox({ query = '' }) {
+  const go = useGo();
   const inputRef = useRef(null);
   const isDesktop = useIsDesktop();
   const isOnline = useOnline();
@@ -91,6 +92,12 @@ export default function SearchBox({ query = '' }) {
     }
   }
 
+  /** Closing with the query cleared leaves the results for the start of the Search screen. */
+  function handleClose() {
+    dismissSearchInput();
+    if (query !== '' && text === '') go('Search', {});
+  }
+
   function handleClear() {
     inputRef.current.focus();
     editDraft('');
@@ -103,7 +110,7 @@ export default function SearchBox({ query = '' }) {
           icon="arrow-back"
           color="text"
           label="Close suggestions"
-          onPress={dismissSearchInput}
+          onPress={handleClose}
           style={styles.close}
         />
       )}

@@ -20,8 +20,8 @@ function parseCells(cells, columns, { spellings, delimiter }) {
     try {
       const value = parse(text, delimiter);
       if (specName) {
-        record.specs ??= new Map();
-        record.specs.set(specName, value);
+        record.specs ??= {};
+        record.specs[specName] = value;
       } else {
         record[column] = value;
       }

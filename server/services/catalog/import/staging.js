@@ -40,13 +40,13 @@ const IS_NEW_PRODUCT_SQL =
 
 // Cells contain no control characters, so only the backslash needs escaping for COPY, and a JSON
 // string is also a valid element of an array literal.
-const escapeCopyText = (text) => text.replaceAll('\\', '\\\\');
+const escapeCopyText = (text) => (text.includes('\\') ? text.replaceAll('\\', '\\\\') : text);
 
 function toCopyValue(value) {
   if (value === undefined) return '\\N';
   if (typeof value === 'string') return escapeCopyText(value);
   if (Array.isArray(value)) return escapeCopyText(`{${JSON.stringify(value).slice(1, -1)}}`);
-  if (value instanceof Map) return escapeCopyText(JSON.stringify(Object.fromEntries(value)));
+  if (typeof value === 'object') return escapeCopyText(JSON.stringify(value));
   return String(value);
 }
 

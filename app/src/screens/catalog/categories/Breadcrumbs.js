@@ -6,16 +6,16 @@ import Touchable from '../../../components/Touchable';
 import { Colors, Radius, Size, Space } from '../../../constants/theme';
 import useGo from '../../../hooks/useGo';
 
-function CategoryLink({ name, params }) {
+export function CategoryLink({ name, id, variant = 'small' }) {
   const go = useGo();
   return (
     <Touchable
       role="link"
-      onPress={() => go('Categories', params)}
+      onPress={() => go('Categories', { id })}
       style={styles.link}
       hoverStyle={styles.hovered}
     >
-      <Text variant="small" strong color="brand" numberOfLines={1}>
+      <Text variant={variant} strong color="brand" numberOfLines={1}>
         {name}
       </Text>
     </Touchable>
@@ -40,7 +40,7 @@ export default function Breadcrumbs({ categories = [], style }) {
       {categories.map(({ id, name }) => (
         <Fragment key={id}>
           <Icon name="chevron-forward" size={14} />
-          <CategoryLink name={name} params={{ id }} />
+          <CategoryLink name={name} id={id} />
         </Fragment>
       ))}
     </ScrollView>

@@ -12,11 +12,7 @@ export default function DiscontinuedNotice({ product: { name, replacement } }) {
       <Notice
         tone="warning"
         title="No longer available"
-        message={
-          replacement
-            ? 'This part has been replaced by the one below.'
-            : 'This part has been discontinued.'
-        }
+        message={replacement ? 'Its replacement is below.' : 'This part has been discontinued.'}
       >
         <Button
           title="Search for a substitute"

@@ -62,7 +62,6 @@ export default function ManufacturerList() {
       renderItem={({ name, partCount }) => (
         <MenuRow
           role="link"
-          icon="construct-outline"
           title={name}
           detail={plural(partCount, 'repair part')}
           onPress={() => go('RepairParts', { manufacturer: name })}

@@ -7,6 +7,7 @@ export default function InterpretationNotice({ results }) {
   if (!results?.interpretation || results.items.length === 0) return null;
   const { corrections, correctedQuery, droppedWords, isNearest } = results.interpretation;
   if (corrections.length === 0 && !isNearest) return null;
+  if (!isNearest) return <Notice message={`Showing results for ${quoteText(correctedQuery)}`} />;
 
   const sentences = corrections.map(
     ({ from, to }) => `Changed ${quoteText(from)} to ${quoteText(to)}.`,
@@ -16,12 +17,8 @@ export default function InterpretationNotice({ results }) {
 
   return (
     <Notice
-      tone={isNearest ? 'warning' : 'brand'}
-      title={
-        isNearest
-          ? 'No exact match. These are the closest.'
-          : `Showing results for ${quoteText(correctedQuery)}`
-      }
+      tone="warning"
+      title="No exact match. These are the closest."
       message={sentences.join(' ')}
     />
   );

@@ -15,10 +15,11 @@ function describeModels(models, modelQuery) {
     : `Fits ${listedModels}`;
 }
 
-/** Explains a match on a field that the product row does not show. */
+/** States how the product matches, where the row itself does not show that. */
 function describeMatch({ matchType, mfrPartNo, compatibleModels = [] }, modelQuery) {
   const notes = [];
   if (matchType === 'exact_number') notes.push('Exact match');
+  if (matchType === 'partial') notes.push('Close match');
   if (mfrPartNo && ['exact_number', 'number_prefix'].includes(matchType)) {
     notes.push(`Mfr. no. ${mfrPartNo}`);
   }
