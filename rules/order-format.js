@@ -13,6 +13,15 @@ const DELIVERY_TITLES = { next_day: 'Next-day delivery', standard: 'Standard del
 
 const TAX_NOTE = 'Sales tax, where it applies, is added on your invoice.';
 
+const SHORT_DAY_FORMAT = new Intl.DateTimeFormat('en-US', {
+  weekday: 'short',
+  month: 'short',
+  day: 'numeric',
+  timeZone: 'UTC',
+});
+
+const formatShortDay = (isoDate) => SHORT_DAY_FORMAT.format(new Date(`${isoDate}T00:00:00Z`));
+
 const formatAddressLines = ({ line1, line2, city, region, postalCode }) =>
   [line1, line2, `${city}, ${region} ${postalCode}`].filter(Boolean);
 
@@ -31,7 +40,7 @@ function formatPayMethod({ payMethod, card }) {
 
 function formatDeliveryEstimate({ earliest, latest }) {
   if (earliest === latest) return formatDay(latest);
-  return `${formatDay(earliest)} to ${formatDay(latest)}`;
+  return `${formatShortDay(earliest)} to ${formatShortDay(latest)}`;
 }
 
 /** `estDelivery` is null when every unit is backordered. */

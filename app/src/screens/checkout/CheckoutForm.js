@@ -1,13 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { plural } from '@keyway/rules/format';
 import { PO_REQUIRED_MESSAGE } from '@keyway/rules/forms/order';
-import Button from '../../components/Button';
-import Notice from '../../components/Notice';
 import QueryState from '../../components/QueryState';
-import Text from '../../components/Text';
-import TotalBar from '../../components/TotalBar';
-import useIsDesktop from '../../hooks/useIsDesktop';
 import { editCheckoutForm } from '../../stores/checkoutForm';
 import OrderLayout from '../orders/OrderLayout';
 import AddressCard from './AddressCard';
@@ -18,24 +12,10 @@ import LineProblemsCard from './LineProblemsCard';
 import PaymentCard from './PaymentCard';
 import PriceChangesCard from './PriceChangesCard';
 import ReferenceCard from './ReferenceCard';
-
-function SubmitMessage({ blockedReason, error }) {
-  if (blockedReason) {
-    return (
-      <Text role="status" variant="small" strong color="warning">
-        {blockedReason}
-      </Text>
-    );
-  }
-  // Line problems are shown on their own card.
-  if (!error || error.body?.problems) return null;
-  const title = error.status === 402 ? 'Payment did not go through' : 'Not ordered yet';
-  return <Notice tone="error" title={title} message={error.message} />;
-}
+import SubmitControls from './SubmitControls';
 
 export default function CheckoutForm({ checkout, submission }) {
   const { cart, options, form, totals, lineProblems, priceChanges, exceededLimit } = checkout;
-  const isDesktop = useIsDesktop();
   const listRef = useRef(null);
   const poInputRef = useRef(null);
   const [approvalNote, setApprovalNote] = useState('');
@@ -97,17 +77,6 @@ export default function CheckoutForm({ checkout, submission }) {
     </>
   );
 
-  const submitButton = (
-    <Button
-      title={exceededLimit ? 'Request approval' : 'Place order'}
-      size="lg"
-      fill={!isDesktop}
-      disabled={!checkout.canSubmit}
-      loading={submission.isPending}
-      onPress={handleSubmit}
-    />
-  );
-
   return (
     <OrderLayout
       title="Checkout"
@@ -116,21 +85,7 @@ export default function CheckoutForm({ checkout, submission }) {
       totals={totals}
       top={<QueryState query={checkout.query}>{renderCards}</QueryState>}
       mainActions={
-        <>
-          {!submission.isPending && (
-            <SubmitMessage blockedReason={checkout.blockedReason} error={submission.error} />
-          )}
-          {isDesktop ? (
-            submitButton
-          ) : (
-            <TotalBar
-              label={`Total · ${plural(cart.lines.length, 'item')}`}
-              cents={totals.totalCents}
-            >
-              {submitButton}
-            </TotalBar>
-          )}
-        </>
+        <SubmitControls checkout={checkout} submission={submission} onSubmit={handleSubmit} />
       }
     />
   );

@@ -57,14 +57,10 @@ function PlacedOrder({ order }) {
     : 'You can follow it in your orders.';
   useAnnouncement(heading);
 
+  const openOrder = () => go('Order', { id: order.id }, { replace: true });
   const buttons = (
     <Row wrap>
-      <Button
-        title="View order"
-        variant="outline"
-        fill
-        onPress={() => go('Order', { id: order.id }, { replace: true })}
-      />
+      <Button title="View order" variant="outline" fill onPress={openOrder} />
       <Button title="Continue shopping" fill onPress={() => go('Home')} />
     </Row>
   );
@@ -82,6 +78,7 @@ function PlacedOrder({ order }) {
           icon="receipt-outline"
           title={formatMoney(order.totalCents)}
           detail={`Total for ${plural(order.lines.length, 'item')}, before any tax`}
+          onPress={openOrder}
         />
       </Card>
       <BackorderNotice order={order} />

@@ -8,6 +8,7 @@ import { refreshCart } from '../../stores/cart';
 import { discardCheckoutEdits, flushCheckoutEdits } from '../../stores/checkoutForm';
 import { PAYMENT_TIMEOUT_MS } from '../orders/paymentState';
 
+const MUTATION_KEY = ['checkout'];
 const ORDER_TARGET = { path: '/orders', nextScreen: 'OrderConfirmation' };
 const APPROVAL_TARGET = { path: '/approvals', nextScreen: 'Approval' };
 
@@ -33,9 +34,15 @@ function refreshDependentData() {
  */
 export default function useCheckoutSubmission() {
   const go = useGo();
-  const mutation = useMutation({ mutationFn: postSubmission, onSettled: refreshDependentData });
+  const mutation = useMutation({
+    mutationKey: MUTATION_KEY,
+    mutationFn: postSubmission,
+    onSettled: refreshDependentData,
+  });
 
   function sendSubmission(submission) {
+    // A double tap can arrive before the button renders as busy.
+    if (queryClient.isMutating({ mutationKey: MUTATION_KEY }) > 0) return;
     mutation.mutate(submission, {
       onSuccess: ({ id }) => go(submission.nextScreen, { id }, { replace: true }),
       onError: ({ code, body }) => {

@@ -3,6 +3,7 @@ import Button from '../../components/Button';
 import Card from '../../components/Card';
 import MenuRow from '../../components/MenuRow';
 import Notice from '../../components/Notice';
+import useAction from '../../hooks/useAction';
 import useDownload from '../../hooks/useDownload';
 import useGo from '../../hooks/useGo';
 import { addToCart } from '../../stores/cartActions';
@@ -12,6 +13,12 @@ import OrderFactsCard from './OrderFactsCard';
 import OrderLayout from './OrderLayout';
 import OrderTimeline from './OrderTimeline';
 import { PAYMENT_OPEN_MESSAGE, isPaymentOpen } from './paymentState';
+
+/** Adds `lines` at current prices. Resolves to whether any line was added. */
+async function addLinesToCart(lines) {
+  const outcomes = await addToCart(lines.map(({ product, qty }) => ({ product, qty })));
+  return outcomes?.some(({ status }) => status === 'applied') ?? false;
+}
 
 function PaymentNotice({ order }) {
   if (isPaymentOpen(order)) {
@@ -30,14 +37,24 @@ export default function OrderDetails({ order, onRefresh }) {
   const go = useGo();
   const user = useUser();
   const download = useDownload();
+  const reorder = useAction(addLinesToCart, {
+    onSuccess: (hasAddedLines) => {
+      if (hasAddedLines) go('Cart');
+    },
+  });
   const { id, number, lines, approval } = order;
   const isUnpaid = order.status === 'pending_payment';
 
   function renderMainAction() {
     if (!isUnpaid) {
-      const items = lines.map(({ product, qty }) => ({ product, qty }));
       return (
-        <Button title="Order again" icon="repeat" size="lg" onPress={() => addToCart(items)} />
+        <Button
+          title="Order again"
+          icon="repeat"
+          size="lg"
+          loading={reorder.isPending}
+          onPress={() => reorder.mutate(lines)}
+        />
       );
     }
     const canPay = order.userId === user.id && !approval && !isPaymentOpen(order);

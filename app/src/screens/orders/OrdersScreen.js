@@ -12,12 +12,12 @@ import useGo from '../../hooks/useGo';
 import usePagedQuery from '../../hooks/usePagedQuery';
 import SummaryRow from './SummaryRow';
 
-const STATUS_TONES = {
-  pending_payment: 'warning',
-  placed: 'brand',
-  shipped: 'brand',
-  delivered: 'success',
-  cancelled: 'quiet',
+const STATUS_PILL_PROPS = {
+  pending_payment: { tone: 'warning' },
+  placed: { tone: 'brand' },
+  shipped: { tone: 'brand', solid: true },
+  delivered: { tone: 'success' },
+  cancelled: { tone: 'quiet' },
 };
 
 function OrderRow({ order }) {
@@ -29,7 +29,7 @@ function OrderRow({ order }) {
       leading={<Picture url={order.thumbnailUrl} size={56} />}
       title={`Order ${number}`}
       contents={`${plural(lines.length, 'item')} · ${lines[0].name}`}
-      status={{ title: ORDER_STATUS_TITLES[status], tone: STATUS_TONES[status] }}
+      status={{ title: ORDER_STATUS_TITLES[status], ...STATUS_PILL_PROPS[status] }}
       totalCents={order.totalCents}
       onPress={() => go('Order', { id })}
     />

@@ -35,7 +35,9 @@ export default function SpendingLimitsDialog({ buyer, onClose }) {
       form={form}
       onClose={onClose}
     >
-      <Text color="quiet">Leave a field empty for no limit. Enter 0 to approve every order.</Text>
+      <Text color="quiet">
+        Leave a field empty for no limit. With a limit of 0, every order needs approval.
+      </Text>
       <AmountField form={form} name="orderLimit" label="Limit per order" />
       <AmountField form={form} name="monthlyLimit" label="Limit per month" />
     </FormDialog>
