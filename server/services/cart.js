@@ -129,10 +129,20 @@ const changeCart = ({ db, settings }, user, changes) =>
     };
   });
 
-/** Stores the given fields of the checkout form and leaves the others, so two devices can share it. */
+/**
+ * Merges `fields` into the stored checkout form, so that two devices can share it. An address or card
+ * that the user cannot use is dropped, not refused: a queued edit may name one that was since deleted.
+ */
 const saveCheckoutForm = (db, userId, fields) =>
   db.run(
-    'UPDATE carts SET checkout = jsonb_strip_nulls(checkout || $2), revision = revision + 1 WHERE user_id = $1',
+    `UPDATE carts SET revision = revision + 1, checkout = jsonb_strip_nulls(checkout || $2 || jsonb_build_object(
+       'addressId', (
+         SELECT id FROM addresses WHERE id = ((checkout || $2) ->> 'addressId')::uuid
+           AND account_id = (SELECT account_id FROM users WHERE id = $1)),
+       'paymentMethodId', (
+         SELECT id FROM payment_methods WHERE id = ((checkout || $2) ->> 'paymentMethodId')::uuid
+           AND user_id = $1)))
+     WHERE user_id = $1`,
     [userId, JSON.stringify(fields)],
   );
 
