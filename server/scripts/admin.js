@@ -19,6 +19,9 @@ const withDependencies =
     }
   };
 
+// npm runs scripts in the project root. File arguments are relative to the operator's directory.
+if (process.env.npm_lifecycle_event === 'admin') process.chdir(process.env.INIT_CWD);
+
 program.name('npm run admin --').description("Keyway's operator commands");
 for (const [, register] of loadModules(path.join(__dirname, 'commands')))
   register(program, withDependencies);

@@ -86,4 +86,10 @@ async function setTermsEnabled(db, memberEmail, termsEnabled) {
   );
 }
 
-module.exports = { getAccount, updateAccount, createAccount, setTermsEnabled };
+module.exports = {
+  getAccount,
+  updateAccount,
+  createAccount,
+  findAccountIdByEmail,
+  setTermsEnabled,
+};
