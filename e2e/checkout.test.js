@@ -40,6 +40,15 @@ test('short lines are backordered or reduced before ordering on terms @phone', a
   ]);
 });
 
+test('the Cart tab reopens on the cart after an order @phone', async ({ keyway, openAs, page }) => {
+  const { buyer } = await addBuyerWithCart(keyway);
+  await openAs(buyer, '/checkout');
+  await getButton(page, 'Place order').click();
+  await getButton(page, 'Continue shopping').click();
+  await page.getByLabel('Cart', { exact: true }).click();
+  await expect(getVisibleText(page, 'Your cart is empty')).toBeVisible();
+});
+
 test('a form started on the phone is submitted on the desktop @phone', async ({
   keyway,
   openAs,

@@ -46,6 +46,8 @@ function TabStack({ route }) {
 
 const tabOptions = ({ name, icon }, count) => ({
   tabBarLabel: name,
+  // The Cart tab must reopen on the cart, not on the confirmation of an earlier order.
+  popToTopOnBlur: name === 'Cart',
   tabBarAccessibilityLabel: count > 0 ? `${name}, ${plural(count, 'item')}` : name,
   tabBarBadge: count > 0 ? count : undefined,
   tabBarIcon: ({ focused }) => (

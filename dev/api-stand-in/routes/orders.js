@@ -51,7 +51,7 @@ function addUnpaidOrder(state, user) {
     status: 'pending_payment',
     createdAt: new Date().toISOString(),
   };
-  state.orders.unshift(order);
+  state.orders.push(order);
   return order;
 }
 
@@ -96,7 +96,7 @@ module.exports = {
 
   'POST /orders': placeOrder,
 
-  'GET /orders': ({ state }) => ({ items: state.orders, nextCursor: null }),
+  'GET /orders': ({ state }) => ({ items: state.orders.toReversed(), nextCursor: null }),
 
   'GET /orders/:id': ({ state, params }) => {
     const order = state.orders.find(({ id }) => id === params.id);

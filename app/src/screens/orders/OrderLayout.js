@@ -3,13 +3,14 @@ import { lineKey } from '@keyway/rules/cart';
 import { plural } from '@keyway/rules/format';
 import { TAX_NOTE } from '@keyway/rules/order-format';
 import Card from '../../components/Card';
+import { READ_ONLY_COLUMNS } from '../../components/LineControls';
 import LinesHeading from '../../components/LinesHeading';
 import ListScreen from '../../components/ListScreen';
 import Text from '../../components/Text';
 import Totals from '../../components/Totals';
 import { Space } from '../../constants/theme';
 import useIsDesktop from '../../hooks/useIsDesktop';
-import OrderLine, { ORDER_LINE_COLUMNS } from './OrderLine';
+import OrderLine from './OrderLine';
 
 /**
  * The layout of checkout, an order and an approval request: `top`, the lines, then a summary and
@@ -30,7 +31,7 @@ export default function OrderLayout({ lines, totals, top, mainActions, aside, ..
           </Text>
         </>
       }
-      heading={<LinesHeading columns={ORDER_LINE_COLUMNS} />}
+      heading={<LinesHeading columns={READ_ONLY_COLUMNS} />}
       renderItem={(line) => <OrderLine line={line} />}
       aside={
         <>

@@ -1,15 +1,9 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
-import { formatCount, formatMoney } from '@keyway/rules/format';
+import { formatCount } from '@keyway/rules/format';
+import LineControls from '../../components/LineControls';
 import Pill from '../../components/Pill';
 import ProductRow from '../../components/ProductRow';
 import Row from '../../components/Row';
-import Text from '../../components/Text';
-
-export const ORDER_LINE_COLUMNS = [
-  { title: 'Quantity', width: 76 },
-  { title: 'Total', width: 104, right: true },
-];
 
 /** An order line carries copies of product fields, which take precedence over the current ones. */
 function getProductAsOrdered({ product, name, uom, ownPartNo, listPriceCents }) {
@@ -35,23 +29,9 @@ function OrderLine({ line }) {
       priceCents={unitPriceCents}
       hideStock={!product.discontinued}
       note={badges}
-      controls={
-        <>
-          <Text strong style={styles.quantity}>
-            Qty {formatCount(qty)}
-          </Text>
-          <Text variant="heading" style={styles.total}>
-            {formatMoney(qty * unitPriceCents)}
-          </Text>
-        </>
-      }
+      controls={<LineControls product={product} qty={qty} unitPriceCents={unitPriceCents} />}
     />
   );
 }
 
 export default memo(OrderLine);
-
-const styles = StyleSheet.create({
-  quantity: { minWidth: ORDER_LINE_COLUMNS[0].width },
-  total: { minWidth: ORDER_LINE_COLUMNS[1].width, textAlign: 'right' },
-});
