@@ -40,7 +40,8 @@ function splitIntoRows(text) {
     .replace(EXCEL_DELIMITER_HINT, '');
   const rows = parseDelimitedText(normalizedText).map((rawCells, index) => {
     // A typed list may use a different delimiter on each line.
-    const isUnsplit = rawCells.length === 1 && rawCells[0] !== '';
+    const isUnsplit =
+      rawCells.length === 1 && DELIMITERS.some((delimiter) => rawCells[0].includes(delimiter));
     const cells = isUnsplit ? parseDelimitedText(rawCells[0]).flat() : rawCells;
     return { line: index + 1, cells: cells.map(normalizeCell) };
   });

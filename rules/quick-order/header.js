@@ -39,7 +39,8 @@ function parseHeader(cells) {
   if (columnCount === 1 && isSpaceSeparatedHeader(cells[0])) {
     return { partIndex: 0, qtyIndexes: [], columnCount };
   }
-  if (keys.some((key) => /^\d+$/.test(key))) return null;
+  // A data row such as "A100, 2 ea, Parts" starts with a part number or holds a quantity.
+  if (/\d/.test(keys[0]) || keys.some((key) => /^\d/.test(key))) return null;
 
   const qtyIndexes = findColumnIndexes(keys, [QTY_HEADING, WEAK_QTY_HEADING]);
   const [partIndex] = findColumnIndexes(keys, PART_HEADINGS);

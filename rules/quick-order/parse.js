@@ -8,13 +8,17 @@ const QTY_PATTERN = String.raw`(?:[x×] ?)?([-+]?\d[\d.,]*)(?: ?(?:x|×|ea|each|
 const QTY_ONLY = new RegExp(`^${QTY_PATTERN}$`, 'i');
 const QTY_LAST = new RegExp(`^(.+?) (?:qty:? ?)?${QTY_PATTERN}$`, 'i');
 const QTY_FIRST = new RegExp(`^${QTY_PATTERN} (.+)$`, 'i');
-const COMMENT = /^(#|\/\/) /;
+const COMMENT = /^(# |\/\/ |```)/;
+const BARE_PART_NUMBER = /^(?=.*\d)\S+$/;
 
-const isNumeric = (cell) => QTY_ONLY.test(cell);
+/** Converts full-width digits, and removes the space from "1 200". */
+const normalizeDigits = (cell) => cell.normalize('NFKC').replace(/^(\d) (\d{3})$/, '$1$2');
+
+const isNumeric = (cell) => QTY_ONLY.test(normalizeDigits(cell));
 
 /** Reduces "x2", "2 ea" and "2.00" to "2". "2.000" is kept, because it may mean 2,000. */
 function normalizeQtyText(cell) {
-  const digits = QTY_ONLY.exec(cell)?.[1];
+  const digits = QTY_ONLY.exec(normalizeDigits(cell))?.[1];
   return digits ? digits.replace(/^\+/, '').replace(/[.,]00?$/, '') : cell;
 }
 
@@ -63,10 +67,13 @@ function parseRowWithHeader(cells, { partIndex, qtyIndexes, columnCount }) {
   return { number, qtyText: normalizeQtyText(qtyCells[0] ?? '') };
 }
 
-/** Drops the rows above the header, except those that hold a part number and a quantity. */
+/** Drops the rows above the header, except those that look like a part number or hold a quantity. */
 function removeTitleRows(rows) {
   const headerIndex = rows.slice(0, MAX_TITLE_ROWS).findIndex(({ cells }) => parseHeader(cells));
-  return rows.filter(({ cells }, index) => index >= headerIndex || cells.slice(1).some(isNumeric));
+  return rows.filter(
+    ({ cells: [first, ...rest] }, index) =>
+      index >= headerIndex || BARE_PART_NUMBER.test(first) || rest.some(isNumeric),
+  );
 }
 
 /**

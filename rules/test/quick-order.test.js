@@ -22,6 +22,7 @@ const EQUIVALENT_LISTS = {
   'the quantity first': '2,A100\n24 x B200',
   'quantities with units': 'A100 x2\nB200, 24 ea',
   'a description without a header': 'A100,Hex bolt,2\nB200,24,Wheel',
+  'a heading word in a data row': 'A100,2 ea,Parts\nB200,24 ea,Parts',
   'quoted cells': '"A100", "2"\n="B200",24',
 };
 for (const [description, text] of Object.entries(EQUIVALENT_LISTS)) {

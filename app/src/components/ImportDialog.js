@@ -24,7 +24,7 @@ async function pickAndUploadFile(path) {
 function ExampleTable({ example }) {
   return (
     <Card>
-      <Row top spread wrap>
+      <Row top wrap gap="lg">
         {Object.entries(example).map(([heading, value]) => (
           <Column key={heading} gap="xs">
             <Text variant="small" strong>

@@ -11,7 +11,7 @@ export default function ProductSummary({ product, showPrice, children }) {
     <Row fill>
       <Picture url={product.thumbnailUrl} size={48} />
       <Column gap="none" fill>
-        <Text strong numberOfLines={2}>
+        <Text strong numberOfLines={4}>
           {product.name}
         </Text>
         <PartNumbers product={product} />

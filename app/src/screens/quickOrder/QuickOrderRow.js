@@ -6,6 +6,7 @@ import IconButton from '../../components/IconButton';
 import Input from '../../components/Input';
 import { TABLE_FROM } from '../../components/ProductRow';
 import Row from '../../components/Row';
+import Text from '../../components/Text';
 import { KEEP_FOCUS_ON_SUBMIT_PROPS, PART_NUMBER_INPUT_PROPS } from '../../constants/inputs';
 import { Size, Space } from '../../constants/theme';
 import useDebounced from '../../hooks/useDebounced';
@@ -14,6 +15,7 @@ import { isBlankRow, removeRow, updateRow } from '../../stores/quickOrder';
 import RowResult, { StatusLine } from './RowResult';
 
 const TYPING_PAUSE_MS = 1000;
+const QTY_WIDTH = 76;
 
 function RowStatus({ row, result, total, isUnreachable }) {
   const isTyping = useDebounced(row.number, TYPING_PAUSE_MS) !== row.number;
@@ -34,6 +36,20 @@ function RowStatus({ row, result, total, isUnreachable }) {
   return <RowResult rowId={row.id} result={result} total={total} />;
 }
 
+export function QuickOrderHeading() {
+  const isTable = useIsDesktop(TABLE_FROM);
+  return (
+    <Row aria-hidden style={styles.row}>
+      <Text variant="tiny" color="quiet" style={isTable ? styles.numberColumn : styles.fill}>
+        Part number
+      </Text>
+      <Text variant="tiny" color="quiet" style={styles.qtyHeading}>
+        Quantity
+      </Text>
+    </Row>
+  );
+}
+
 /** `onInputRef(index, input)` receives the part number input; `onNext(index)` follows Enter in the quantity. */
 function QuickOrderRow({ index, onInputRef, onNext, ...statusProps }) {
   const { row } = statusProps;
@@ -50,7 +66,7 @@ function QuickOrderRow({ index, onInputRef, onNext, ...statusProps }) {
           ref={(input) => onInputRef(index, input)}
           label={`Part number, row ${index + 1}`}
           hideLabel
-          placeholder="Part number"
+          placeholder={index === 0 ? 'SKU or your number' : undefined}
           enterKeyHint="next"
           value={row.number}
           onChangeText={(number) => updateRow(row.id, { number })}
@@ -62,7 +78,7 @@ function QuickOrderRow({ index, onInputRef, onNext, ...statusProps }) {
           ref={qtyInput}
           label={`Quantity, row ${index + 1}`}
           hideLabel
-          placeholder={isBlankRow(row) ? 'Qty' : '1'}
+          placeholder={isBlankRow(row) ? undefined : '1'}
           inputMode="numeric"
           enterKeyHint="next"
           selectTextOnFocus
@@ -97,7 +113,8 @@ const styles = StyleSheet.create({
   row: { padding: 12 },
   fill: { flex: 1 },
   numberColumn: { width: 170 },
-  qtyColumn: { width: 76 },
+  qtyColumn: { width: QTY_WIDTH },
+  qtyHeading: { width: QTY_WIDTH + Size.touch },
   statusColumn: {
     flex: 1,
     minHeight: Size.touch + 2,

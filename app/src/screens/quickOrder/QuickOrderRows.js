@@ -8,7 +8,7 @@ import Notice from '../../components/Notice';
 import Text from '../../components/Text';
 import { appendPartList } from '../../stores/quickOrder';
 import { showError } from '../../stores/toast';
-import QuickOrderRow from './QuickOrderRow';
+import QuickOrderRow, { QuickOrderHeading } from './QuickOrderRow';
 import useListPaste from './useListPaste';
 
 function handleListPaste(text) {
@@ -47,6 +47,7 @@ export default function QuickOrderRows({ rows, waitingRows, results }) {
         />
       )}
       <Card rows>
+        <QuickOrderHeading />
         {rows.map((row, index) => {
           const result = resultsByRowId.get(row.id);
           return (

@@ -32,8 +32,10 @@ function MatchedProduct({ total }) {
           </Text>
         )}
       </ProductSummary>
-      {rowCount === 1 && <Text strong>{formatMoney(qty * product.priceCents)}</Text>}
-      <Icon name="checkmark-circle" size={22} color="success" />
+      <Column gap="none" style={styles.total}>
+        <Icon name="checkmark-circle" size={22} color="success" />
+        {rowCount === 1 && <Text strong>{formatMoney(qty * product.priceCents)}</Text>}
+      </Column>
     </Touchable>
   );
 }
@@ -83,6 +85,7 @@ export default function RowResult({ rowId, result, total }) {
 }
 
 const styles = StyleSheet.create({
+  total: { alignItems: 'flex-end' },
   match: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -22,6 +22,7 @@ export default function HandheldScannerListener({ onCode }) {
   return (
     <TextInput
       {...inputProps}
+      submitBehavior="submit"
       testID="handheld-scanner-input"
       aria-hidden
       autoCapitalize="none"

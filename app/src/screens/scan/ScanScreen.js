@@ -5,10 +5,10 @@ import { plural } from '@keyway/rules/format';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Column from '../../components/Column';
+import IconButton from '../../components/IconButton';
 import { LINE_COLUMNS } from '../../components/LineControls';
 import LinesHeading from '../../components/LinesHeading';
 import ListScreen from '../../components/ListScreen';
-import Notice from '../../components/Notice';
 import Segments from '../../components/Segments';
 import useGo from '../../hooks/useGo';
 import useIsDesktop from '../../hooks/useIsDesktop';
@@ -25,6 +25,7 @@ import CameraPanel from './CameraPanel';
 import CodeInput from './CodeInput';
 import HandheldScannerListener from './HandheldScannerListener';
 import { SCAN_MODES, findScanMode } from './modes';
+import ScanInstructions from './ScanInstructions';
 import TallyBar from './TallyBar';
 import TallyLine from './TallyLine';
 import UnresolvedScans from './UnresolvedScans';
@@ -86,14 +87,17 @@ export default function ScanScreen({ navigation, route }) {
 
   const isListening = isFocused && !isConfirming && !scansToLink;
   const tallyBar = lines.length > 0 && <TallyBar lines={lines} onSend={sendToCart} />;
+  const modeTabs = (
+    <Segments
+      label="Scan mode"
+      options={SCAN_MODES}
+      value={mode.value}
+      onChange={(value) => navigation.setParams({ mode: value })}
+    />
+  );
   const controls = (
     <Column gap="sm">
-      <Segments
-        label="Scan mode"
-        options={SCAN_MODES}
-        value={mode.value}
-        onChange={(value) => navigation.setParams({ mode: value })}
-      />
+      {isDesktop && modeTabs}
       <CameraPanel hint={mode.hint} onCode={isListening ? handleCode : null} />
       <CodeInput inputRef={inputRef} onCode={handleCode} />
       {isDesktop && tallyBar && <Card>{tallyBar}</Card>}
@@ -104,14 +108,15 @@ export default function ScanScreen({ navigation, route }) {
     <>
       <ListScreen
         title="Scan"
+        header={isDesktop ? undefined : modeTabs}
         actions={
-          <Button
-            title="Manage labels"
-            icon="pricetags-outline"
-            variant="plain"
-            size="sm"
-            onPress={() => go('BinLabels')}
-          />
+          !isDesktop && (
+            <IconButton
+              icon="pricetags-outline"
+              label="Manage bin labels"
+              onPress={() => go('BinLabels')}
+            />
+          )
         }
         listRef={listRef}
         top={!isDesktop && controls}
@@ -120,7 +125,7 @@ export default function ScanScreen({ navigation, route }) {
         keyOf={(entry) => entry.key}
         heading={<LinesHeading columns={LINE_COLUMNS} />}
         renderItem={renderEntry}
-        empty={<Notice icon="barcode-outline" title="Ready to scan" message={mode.emptyMessage} />}
+        empty={<ScanInstructions mode={mode} />}
         bottom={
           mode.value === 'bin' &&
           lines.length > 0 && (

@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { MAX_SCAN_CODE_CHARS } from '@keyway/rules/scan-code';
-import { KEEP_FOCUS_ON_SUBMIT_PROPS, PART_NUMBER_INPUT_PROPS } from '../../constants/inputs';
+import { PART_NUMBER_INPUT_PROPS } from '../../constants/inputs';
 
 /**
  * Returns props for the TextInput in `inputRef`, which then calls `onCode(text)` on Enter. The input
@@ -24,7 +24,6 @@ export default function useCodeEntry(inputRef, onCode) {
   return {
     ref: inputRef,
     ...PART_NUMBER_INPUT_PROPS,
-    ...KEEP_FOCUS_ON_SUBMIT_PROPS,
     maxLength: MAX_SCAN_CODE_CHARS,
     onChangeText: handleChangeText,
     onSubmitEditing: handleSubmit,

@@ -1,0 +1,10 @@
+import { waitFor } from '@testing-library/react-native';
+import { server } from './renderApp';
+
+/** Waits until the buyer's cart in the stand-in is exactly `expectedQuantities`, a `{ [sku]: qty }`. */
+export function expectServerCart(expectedQuantities) {
+  return waitFor(() => {
+    const { lines } = server.state.carts.get(server.state.buyer.id);
+    expect(Object.fromEntries(lines.map(({ sku, qty }) => [sku, qty]))).toEqual(expectedQuantities);
+  });
+}
