@@ -1,5 +1,4 @@
 const express = require('express');
-const { flag } = require('@keyway/rules/fields');
 const { ownPartNumberForm } = require('@keyway/rules/forms/own-part-number');
 const { requireAdmin } = require('../middleware/auth');
 const { receiveTableFile } = require('../middleware/table-upload');
@@ -14,10 +13,7 @@ const { filteredPageForm } = require('../utils/filtered-page');
 const { reply } = require('../utils/reply');
 
 const numberInPath = inPath({ number: ownPartNumberForm.number });
-const productInBody = inBody({
-  sku: ownPartNumberForm.sku,
-  reassign: flag('Reassign', { optional: true }),
-});
+const productInBody = inBody({ sku: ownPartNumberForm.sku });
 
 module.exports = function createPartNumberRouter({ db }) {
   const router = express.Router();
@@ -31,8 +27,8 @@ module.exports = function createPartNumberRouter({ db }) {
   });
 
   router.put('/:number', validate(numberInPath, productInBody), async (req, res) => {
-    const { number, sku, reassign } = req.input;
-    reply(res, await setOwnPartNumber(db, req.user.accountId, number, sku, { reassign }));
+    const { number, sku } = req.input;
+    reply(res, await setOwnPartNumber(db, req.user.accountId, number, sku));
   });
 
   router.delete('/:number', validate(numberInPath), async (req, res) => {

@@ -93,19 +93,18 @@ async function assertNumberIsUnused(tx, accountId, number, sku) {
     [accountId, partKey(number), sku],
   );
   if (!other) return;
-  const message = `${other.number} is already your number for SKU ${other.sku}.`;
+  const message = `${other.number} is already your number for SKU ${other.sku}. To move it, delete it from Your part numbers first.`;
   throw conflict('number_taken', message, { errors: [{ field: 'number', message }] });
 }
 
 /**
- * Gives the product `sku` the own number `number`. A number that names another product is a conflict
- * unless `reassign` is set. In the result, `isShadowed` is true if `number` is also another
- * product's SKU, which lookups prefer.
+ * Gives the product `sku` the own number `number`. In the result, `isShadowed` is true if `number`
+ * is also another product's SKU, which lookups prefer.
  */
-function setOwnPartNumber(db, accountId, number, sku, { reassign = false } = {}) {
+function setOwnPartNumber(db, accountId, number, sku) {
   return reviseAccount(db, accountId, async (tx) => {
     const product = await requireProduct(tx, accountId, sku);
-    if (!reassign) await assertNumberIsUnused(tx, accountId, number, product.sku);
+    await assertNumberIsUnused(tx, accountId, number, product.sku);
     await replaceNumbers(tx, accountId, [{ number, sku: product.sku }]);
     const [lookup] = await lookUpPartNumbers(tx, accountId, [number]);
     return {

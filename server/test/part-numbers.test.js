@@ -29,13 +29,6 @@ test("another product's number is a conflict", async () => {
   await admin.put('/part-numbers/mro1', { sku: (await keyway.addProduct()).sku }).expect(409);
 });
 
-test('reassign moves a number to another product', async () => {
-  const { admin } = await addAdminWithNumber();
-  const { sku } = await keyway.addProduct();
-  await admin.put('/part-numbers/MRO-1', { sku, reassign: true }).expect(200);
-  assert.deepEqual(await getSkusByNumber(admin), { 'MRO-1': sku });
-});
-
 test("a number that is another product's SKU is reported as shadowed", async () => {
   const { admin, sku } = await addAdminWithNumber();
   const response = await admin.put(`/part-numbers/${(await keyway.addProduct()).sku}`, { sku });
