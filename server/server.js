@@ -1,13 +1,37 @@
 const { createDependencies } = require('./config/dependencies');
 const { readSettings } = require('./config/settings');
 const { serve } = require('./serve');
+const { isDatabaseUnavailable } = require('./utils/database-errors');
 const { exitWith } = require('./utils/exit');
 
-async function main() {
-  const settings = readSettings();
-  const { port, stop } = await serve(await createDependencies(settings));
-  console.info(`Keyway is listening on ${settings.host}:${port}`);
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => stop().catch(exitWith));
+/**
+ * graphile-worker does not await the query that stores a job's result, so a lost connection rejects
+ * it unhandled. That job runs again when its lease expires. Any other rejection is fatal.
+ */
+function handleUnhandledRejection(error) {
+  if (!isDatabaseUnavailable(error)) throw error;
+  console.error(`A background query failed: ${error.message || error.code}`);
 }
 
-main().catch(exitWith);
+/** The listeners stay registered, because Ctrl-C under `npm start` delivers SIGINT twice. */
+function waitForShutdownSignal() {
+  return new Promise((resolve) => {
+    process.on('SIGINT', resolve);
+    process.on('SIGTERM', resolve);
+  });
+}
+
+async function runServer() {
+  process.on('unhandledRejection', handleUnhandledRejection);
+  const settings = readSettings();
+  const { port, stop } = await serve(await createDependencies(settings));
+  const shutdownSignal = waitForShutdownSignal();
+  console.info(`Keyway is listening on ${settings.host}:${port}`);
+
+  console.info(`Received ${await shutdownSignal}. Finishing active requests and jobs.`);
+  await stop();
+  // In PM2's cluster mode, the IPC channel would keep the process running.
+  process.exit(0);
+}
+
+runServer().catch(exitWith);

@@ -1,6 +1,10 @@
 const os = require('node:os');
 const pg = require('pg');
 const { camelCase } = require('../utils/camel-case');
+const { isDatabaseUnavailable } = require('../utils/database-errors');
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+const QUERY_TIMEOUT_MARGIN_MS = 2000;
 
 // Totals stay far below 2^53, and a calendar day must not turn into a moment in some time zone.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -37,39 +41,78 @@ function queriesOn(client) {
   };
 }
 
-function openDatabase({ databaseUrl, databasePoolSize, statementTimeoutMs }, log = console) {
+function getTimeoutOptions(statementTimeoutMs) {
+  if (!statementTimeoutMs) return {};
+  return {
+    statement_timeout: statementTimeoutMs,
+    // Releases the row locks of a process that froze or lost its network in mid-transaction.
+    idle_in_transaction_session_timeout: statementTimeoutMs,
+    // Enforced by pg itself, for when PostgreSQL does not respond at all.
+    query_timeout: statementTimeoutMs + QUERY_TIMEOUT_MARGIN_MS,
+  };
+}
+
+function createPool({ databaseUrl, databasePoolSize }, log, poolOptions) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: databasePoolSize,
-    statement_timeout: statementTimeoutMs,
-    connectionTimeoutMillis: 10_000,
-    idleTimeoutMillis: 300_000,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
     options: '-c jit=off',
+    ...poolOptions,
   });
-  // Without listeners, a dropped connection would end the process. A client in use also fails its
-  // query, which is where that error is handled.
+  // An 'error' event without a listener would crash the process. A checked-out client also rejects
+  // its query, which is where that error is handled.
   pool.on('error', (error) => log.error(`Database connection lost: ${error.message}`));
   pool.on('connect', (client) => client.on('error', () => {}));
+  return pool;
+}
 
-  /** Runs `work(tx)` in one transaction. `tx` has the same queries, and `tx.client` for COPY. */
-  async function transaction(work) {
-    const client = await pool.connect();
-    let broken;
-    try {
-      await client.query('BEGIN');
-      const result = await work({ ...queriesOn(client), client });
-      await client.query('COMMIT');
-      return result;
-    } catch (error) {
-      await client.query('ROLLBACK').catch((failure) => (broken = failure));
-      throw error;
-    } finally {
-      client.release(broken);
-    }
+/** Rolls back after `cause`. Returns false if `client` is unusable and must be closed instead. */
+async function rollBackTransaction(client, cause) {
+  if (isDatabaseUnavailable(cause)) return false;
+  try {
+    await client.query('ROLLBACK');
+    return true;
+  } catch {
+    return false;
   }
+}
 
-  return { ...queriesOn(pool), transaction, pool, close: () => pool.end() };
+async function runTransaction(pool, work) {
+  const client = await pool.connect();
+  let isReusable = true;
+  try {
+    await client.query('BEGIN');
+    const result = await work({ ...queriesOn(client), client });
+    await client.query('COMMIT');
+    return result;
+  } catch (error) {
+    isReusable = await rollBackTransaction(client, error);
+    throw error;
+  } finally {
+    client.release(!isReusable);
+  }
+}
+
+function openDatabase(settings, log = console) {
+  const pool = createPool(settings, log, {
+    idleTimeoutMillis: 300_000,
+    ...getTimeoutOptions(settings.statementTimeoutMs),
+  });
+  const untimedPool = createPool(settings, log);
+
+  return {
+    ...queriesOn(pool),
+    /** Runs `work(tx)` in one transaction. `tx` has the same queries, and `tx.client` for COPY. */
+    transaction: (work) => runTransaction(pool, work),
+    /** Like `transaction`, for bulk work: it has no timeouts and takes no connection from `pool`. */
+    runLongTransaction: (work) => runTransaction(untimedPool, work),
+    pool,
+    untimedPool,
+    close: () => Promise.all([pool.end(), untimedPool.end()]),
+  };
 }
 
 module.exports = { openDatabase };

@@ -1,6 +1,7 @@
 const path = require('node:path');
 const { loadModules } = require('../utils/load-modules');
 const { openDatabase } = require('./database');
+const { assertSchemaIsCurrent } = require('./migrate');
 
 /**
  * Creates the object that routes and jobs receive: `settings`, `log`, `db`, and one entry for each
@@ -9,6 +10,7 @@ const { openDatabase } = require('./database');
  */
 async function createDependencies(settings, log = console) {
   const core = { settings, log, db: openDatabase(settings, log) };
+  await assertSchemaIsCurrent(core.db);
   const instances = {};
   for (const [name, createInstance] of loadModules(path.join(__dirname, '../dependencies'))) {
     instances[name] = await createInstance(core);

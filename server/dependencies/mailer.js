@@ -4,6 +4,10 @@ function createMailer({ settings }) {
   return nodemailer.createTransport(
     {
       url: settings.smtpUrl,
+      pool: true,
+      // The job queue does the retrying.
+      maxRequeues: 0,
+      idleTimeout: 20_000,
       // With nodemailer's defaults, a stalled SMTP server holds a job worker for up to 10 minutes.
       dnsTimeout: 10_000,
       connectionTimeout: 10_000,

@@ -1,4 +1,5 @@
 const { AppError, notFound } = require('../utils/app-error');
+const { isDatabaseUnavailable } = require('../utils/database-errors');
 
 function unknownRoute() {
   throw notFound('That address');
@@ -13,12 +14,22 @@ function toAppError(error) {
   return null;
 }
 
+/** Logs an `error` that the request did not cause, and returns the AppError to respond with. */
+function reportServerError(log, requestId, error) {
+  if (isDatabaseUnavailable(error)) {
+    log.error(`${requestId} Database unavailable: ${error.message || error.code}`);
+    return new AppError(503, 'unavailable', 'Keyway is unavailable for a moment. Try again.', {
+      retryAfterSeconds: 2,
+    });
+  }
+  log.error(`${requestId} ${error.stack}`);
+  return new AppError(500, 'server_error', 'Something went wrong on our side. Try again.');
+}
+
 const answerErrors = (log) => (error, req, res, next) => {
   if (res.headersSent) return next(error);
-  const appError = toAppError(error);
-  if (!appError) log.error(`${req.id} ${error.stack}`);
   const { status, code, message, details } =
-    appError ?? new AppError(500, 'server_error', 'Something went wrong on our side. Try again.');
+    toAppError(error) ?? reportServerError(log, req.id, error);
   if (details.retryAfterSeconds) res.set('Retry-After', String(details.retryAfterSeconds));
   return res.status(status).json({ success: false, code, message, ...details });
 };

@@ -7,21 +7,19 @@ function assignId(req, res, next) {
   next();
 }
 
-// The query string is left out: it can hold a sign-in code, a card form's link or a search.
-const line = (tokens, req, res) =>
-  [
-    req.id,
-    req.method,
-    req.originalUrl.split('?')[0],
-    tokens.status(req, res),
-    `${tokens['response-time'](req, res, 1)}ms`,
-    req.user?.id ?? '-',
-  ].join(' ');
+/** Omits the query string, which can contain a sign-in code, a card form token or a search. */
+function formatLogLine(tokens, req, res) {
+  const [requestPath] = req.originalUrl.split('?');
+  const status = tokens.status(req, res) ?? 'aborted';
+  const durationMs = tokens['response-time'](req, res, 1);
+  const duration = durationMs ? `${durationMs}ms` : '-';
+  return [req.id, req.method, requestPath, status, duration, req.user?.id ?? '-'].join(' ');
+}
 
 /** Gives each request an id and logs it, except for polls that found nothing new. */
 const requestLog = (log) => [
   assignId,
-  morgan(line, {
+  morgan(formatLogLine, {
     skip: (req, res) => res.statusCode === 304,
     stream: { write: (text) => log.info(text.trimEnd()) },
   }),

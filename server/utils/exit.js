@@ -1,19 +1,16 @@
 const { AppError } = require('./app-error');
+const { isConnectionError } = require('./database-errors');
 
-const UNREACHABLE = [
-  'ECONNREFUSED',
-  'ENOTFOUND',
-  'EAI_AGAIN',
-  'ETIMEDOUT',
-  '28000',
-  '28P01',
-  '3D000',
-];
+// SQLSTATE codes for a rejected role, a wrong password and an unknown database.
+const LOGIN_ERROR_CODES = ['28000', '28P01', '3D000'];
 
-function explain(error) {
+const isLoginError = (error) =>
+  LOGIN_ERROR_CODES.includes(error.code) || /^SASL/.test(error.message);
+
+function describeError(error) {
   if (error instanceof AppError) return error.message;
   if (error.code === 'EADDRINUSE') return `Port ${error.port} is taken. Set PORT to a free one.`;
-  if (UNREACHABLE.includes(error.code) || /^SASL|connection timeout/.test(error.message)) {
+  if (isLoginError(error) || isConnectionError(error)) {
     return `Cannot reach PostgreSQL (${error.message || error.code}). Start it, or set DATABASE_URL to postgres://user:password@host:5432/database.`;
   }
   if (error.code === '42P01')
@@ -23,7 +20,7 @@ function explain(error) {
 
 /** Ends a command with one line on what went wrong and what to do. */
 function exitWith(error) {
-  console.error(explain(error));
+  console.error(describeError(error));
   process.exit(1);
 }
 

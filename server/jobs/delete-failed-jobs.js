@@ -1,0 +1,3 @@
+const { deleteFailedJobs } = require('../services/job-queue');
+
+module.exports = { run: ({ db }) => deleteFailedJobs(db), cron: '43 8 * * *' };

@@ -1,0 +1,3 @@
+const { retryDelayedMail } = require('../services/mail');
+
+module.exports = { run: retryDelayedMail, cron: '* * * * *' };
