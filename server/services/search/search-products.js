@@ -1,8 +1,10 @@
 const { productRowSql, toProductRow } = require('../product-rows');
+const { loadAvailabilitySignal } = require('./query/availability');
+const { decodeCursor, encodeCursor } = require('./query/cursor');
 const { buildFacets } = require('./query/facets');
 const { applyFilters, loadFilters } = require('./query/filters');
 const { matchQuery } = require('./query/match-query');
-const { decodeCursor, selectPage } = require('./query/page');
+const { selectTopProducts } = require('./query/ranking');
 
 const DEFAULT_PAGE_SIZE = 24;
 
@@ -20,6 +22,27 @@ async function loadProductRows(db, accountId, ids) {
 function selectOrdering({ q, sort }) {
   if (sort && sort !== 'relevance') return sort;
   return q ? 'relevance' : 'catalog';
+}
+
+/** Returns `{ ids, nextCursor }` for one page of `results`. `match` is from `matchQuery`. */
+async function selectPage(reader, results, match, { ordering, after, limit }) {
+  const signals =
+    ordering === 'relevance' ? [...match.signals, await loadAvailabilitySignal(reader, after)] : [];
+  const entries = selectTopProducts(reader, results, {
+    ordering,
+    signals,
+    after,
+    limit: limit + 1,
+  });
+  const ids = entries.slice(0, limit).map((entry) => entry.id);
+  if (entries.length <= limit) return { ids, nextCursor: null };
+
+  const nextCursor = encodeCursor({
+    ...entries[limit - 1],
+    stockTransactionId: after?.stockTransactionId ?? reader.snapshot.nextTransactionId,
+    clauseWeights: match.clauses.map((clause) => clause.weight),
+  });
+  return { ids, nextCursor };
 }
 
 /** Reports how the query was changed. `droppedWords` are those that product `firstId` lacks. */
@@ -40,6 +63,8 @@ async function executeSearch(reader, accountId, criteria) {
   const filters = await loadFilters(reader, { brands: [], specs: [], ...criteria });
   const match = await matchQuery(reader, accountId, criteria.q, {
     isExhaustive: filters.size > 0 || ordering !== 'relevance',
+    // A repair part that matches only some of the words may not fit the model.
+    canRelax: !criteria.repairPartsOnly,
     // In price order, a partial match could precede the products that have every word.
     canPad: ordering === 'relevance',
     clauseWeights: after?.clauseWeights,
@@ -47,7 +72,7 @@ async function executeSearch(reader, accountId, criteria) {
   });
   const results = applyFilters(reader, match.matches, filters);
   const limit = criteria.limit ?? DEFAULT_PAGE_SIZE;
-  const { ids, nextCursor } = selectPage(reader, results, match, { ordering, after, limit });
+  const { ids, nextCursor } = await selectPage(reader, results, match, { ordering, after, limit });
 
   const products = await loadProductRows(reader.db, accountId, ids);
   const items = products.map((product, index) => {

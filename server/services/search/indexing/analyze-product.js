@@ -11,6 +11,8 @@ const MAX_PHRASE_WORDS = 4;
 const MAX_NAME_WORD_COUNT = 255;
 /** In the vocabulary, "self-tapping" lets the misspelled compound "selftaping" be corrected. */
 const HYPHENATED_WORD = /\b[a-z]{1,20}-[a-z]{2,20}\b/gi;
+/** A part number such as "6203-2RS", whose tokens differ when it is typed without the dash. */
+const HYPHENATED_NUMBER = /\b[a-z\d]{2,20}\d(?:-\d[a-z\d]{0,20}){1,4}\b/gi;
 const ACCESSORY_MARKERS = new Set(['for', 'with', 'without']);
 
 const isIndexable = (token) => isSearchable(token) && token.text.length <= MAX_TERM_CHARS;
@@ -121,6 +123,7 @@ function analyzeProduct(document, category, brandId) {
   postingKeys.push(
     ...collectWordOrderKeys(indexableTokens),
     ...collectFilterKeys(document, category, brandId),
+    ...(document.name.match(HYPHENATED_NUMBER) ?? []).map(keys.toNameNumberKey),
     keys.toFamilyKey(document, nameTokens),
   );
   if (titleTokens.length > 0) postingKeys.push(keys.toHeadKey(titleTokens.at(-1).term));

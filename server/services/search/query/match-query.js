@@ -33,11 +33,11 @@ function matchAllProducts(reader) {
  * Returns the result of `matchText`, extended to part numbers and to `modelTiers` (bitmaps of the
  * parts that fit a model), with:
  * - `tiers`: `{ matchType, matches }` in order of precedence
- * - `signals`: the input of `selectPage`
+ * - `signals`: the input of `selectTopProducts`
  * - `isTruncated`: true if more products have the prefix than `matches` contains
  */
 async function matchQuery(reader, accountId, q, options) {
-  const { isExhaustive, canPad, clauseWeights, modelTiers = [] } = options;
+  const { isExhaustive, canRelax, canPad, clauseWeights, modelTiers = [] } = options;
   if (!q) return matchAllProducts(reader);
   const query = normalizeText(splitCamelCase(reader.snapshot.dictionary, q));
   const numbers = await matchPartNumber(reader, accountId, q, { isExhaustive });
@@ -49,7 +49,8 @@ async function matchQuery(reader, accountId, q, options) {
   const isIdentified =
     tiers.some((tier) => !tier.matches.isEmpty) || (hasDigit && !numbers.prefixMatches.isEmpty);
   const text = await matchText(reader, query, {
-    canRelax: !isIdentified,
+    canCorrect: !isIdentified,
+    canRelax: canRelax && !isIdentified,
     canPad,
     matchesByPartNumber: await matchEmbeddedNumbers(reader, accountId, query),
     clauseWeights,

@@ -1,17 +1,18 @@
 const { evaluateQuery, intersectClauses } = require('./clauses');
 const { applyCorrections, findCorrections } = require('./corrections');
 const { findNearestProducts } = require('./nearest');
-const { selectPage } = require('./page');
+const { selectTopProducts } = require('./ranking');
 const { calculateClauseWeight, loadSignals } = require('./signals');
 
 /** A shorter result list is padded to this length with partial matches. */
 const MIN_RESULT_COUNT = 10;
 
-/** Evaluates `query`, and corrects its spelling if `canRelax` is true and nothing matches. */
-async function evaluateWithCorrections(reader, query, { canRelax, matchesByPartNumber }) {
+/** Evaluates `query`, and corrects its spelling if `canCorrect` is true and nothing matches. */
+async function evaluateWithCorrections(reader, query, { canCorrect, matchesByPartNumber }) {
   const clauses = await evaluateQuery(reader, query, matchesByPartNumber);
   const fullMatches = intersectClauses(reader, clauses);
-  const corrections = fullMatches.isEmpty && canRelax ? await findCorrections(reader, clauses) : [];
+  const corrections =
+    fullMatches.isEmpty && canCorrect ? await findCorrections(reader, clauses) : [];
   if (corrections.length === 0) return { clauses, fullMatches, corrections, correctedQuery: null };
 
   const correctedQuery = applyCorrections(query, corrections);
@@ -33,21 +34,18 @@ function relaxClauses(reader, clauses) {
 
 function padWithPartialMatches(reader, matches, { clauses, signals }) {
   const candidates = reader.subtractBitmap(findNearestProducts(reader, clauses), matches);
-  const { ids } = selectPage(
-    reader,
-    reader.restrictToSnapshot(candidates),
-    { clauses, signals },
-    {
-      ordering: 'relevance',
-      limit: MIN_RESULT_COUNT - matches.size,
-    },
-  );
-  return reader.unionBitmaps([matches, reader.createBitmap(ids)]);
+  const entries = selectTopProducts(reader, reader.restrictToSnapshot(candidates), {
+    ordering: 'relevance',
+    signals,
+    limit: MIN_RESULT_COUNT - matches.size,
+  });
+  return reader.unionBitmaps([matches, reader.createBitmap(entries.map(({ id }) => id))]);
 }
 
 /**
  * Matches normalized `query` against the text of products. Options:
- * - `canRelax`: if no product has every word, correct the spelling, then use the nearest products
+ * - `canCorrect`: if no product has every word, correct the spelling
+ * - `canRelax`: if there is still none, return the nearest products
  * - `canPad`: with `canRelax`, append partial matches to a short result list
  * - `matchesByPartNumber`: see `evaluateQuery`
  * - `clauseWeights`: the weights from a cursor, which replace the calculated ones

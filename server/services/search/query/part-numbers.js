@@ -2,6 +2,7 @@
 // unique to a product, so they are read from B-tree indexes and have no postings.
 const { gtinKey, partKey } = require('@keyway/rules/part-number');
 const { toPrefixRange } = require('../storage/format');
+const { toNameNumberKey } = require('../storage/keys');
 const { isSearchable, tokenize } = require('../text/tokenize');
 
 const MIN_PREFIX_CHARS = 3;
@@ -69,27 +70,37 @@ function isSizeNotation(text) {
   return tokens.every((token) => token.kind !== 'word') && tokens.some(isSize);
 }
 
+/** A `number` without a letter is as often a quantity, so it must match in full. */
+function findEmbeddedIds(db, accountId, number) {
+  if (/[a-z]/.test(number)) return findPrefixIds(db, accountId, number, null);
+  return findExactIds(db, accountId, number);
+}
+
 /**
  * Finds the part numbers among the words of normalized `query`, as in "acme dcd771 drill". Returns
  * a Map from each such word to the products on sale that have the number.
  */
 async function matchEmbeddedNumbers(reader, accountId, query) {
   const words = query.split(/[ ,]+/);
+  const numbers = words
+    .filter(
+      (word) =>
+        partKey(word).length >= MIN_EMBEDDED_CHARS && /\d/.test(word) && !isSizeNotation(word),
+    )
+    .slice(0, MAX_EMBEDDED_NUMBERS);
+  await reader.loadPostings(numbers.map(toNameNumberKey));
   const matchesByPartNumber = new Map();
-  if (words.length === 1) return matchesByPartNumber;
-  const numbers = words.filter(
-    (word) => word.length >= MIN_EMBEDDED_CHARS && /\d/.test(word) && !isSizeNotation(word),
-  );
-  for (const number of numbers.slice(0, MAX_EMBEDDED_NUMBERS)) {
-    // A number without a letter is a quantity as often as a part number, so it must match in full.
-    const ids = /[a-z]/.test(number)
-      ? await findPrefixIds(reader.db, accountId, number, null)
-      : await findExactIds(reader.db, accountId, number);
-    const matches = reader.intersectBitmaps([
+  for (const number of numbers) {
+    // `matchPartNumber` has already looked up a query of one word.
+    const ids = words.length > 1 ? await findEmbeddedIds(reader.db, accountId, number) : [];
+    const products = reader.intersectBitmaps([
       reader.createBitmap(ids.flat()),
       reader.snapshot.onSale,
     ]);
-    matchesByPartNumber.set(number, matches);
+    matchesByPartNumber.set(
+      number,
+      reader.unionBitmaps([products, reader.getPosting(toNameNumberKey(number))]),
+    );
   }
   return matchesByPartNumber;
 }

@@ -16,7 +16,6 @@ const ADJACENT_PAIR_WEIGHT = 150;
 const DIMENSION_WEIGHT = 100;
 const SAME_HEAD_WEIGHT = 250;
 const OTHER_HEAD_WEIGHT = 80;
-const NAME_WORD_PENALTY = 10;
 
 /** Returns the weight of `clause`, which grows with its inverse document frequency. */
 function calculateClauseWeight(clause, productCount) {
@@ -99,4 +98,4 @@ async function loadSignals(reader, clauses) {
   ];
 }
 
-module.exports = { NAME_WORD_PENALTY, calculateClauseWeight, loadSignals };
+module.exports = { calculateClauseWeight, loadSignals };

@@ -1,6 +1,7 @@
 // The keys of search_postings. Each key names a set of products that are on sale. The frequent keys
 // are memoized, because a Map lookup is several times faster with a string that it has seen before.
 const { crc32 } = require('node:zlib');
+const { partKey } = require('@keyway/rules/part-number');
 const { memoize } = require('../text/memoize');
 const { separateSizeTokens } = require('../text/size-order');
 
@@ -26,6 +27,9 @@ const toMeasureKey = (term, unit) => `m:${term} ${unit ?? ''}`;
 
 /** Products that have the number `term` after "x". */
 const toDimensionKey = memoize((term) => `x:${term}`);
+
+/** Products whose name contains the hyphenated part number `number`, ignoring its dashes. */
+const toNameNumberKey = (number) => `n:${partKey(number)}`;
 
 const hashTerm = memoize((term) => crc32(term) % PAIR_BUCKET_COUNT);
 const toPairBucketKey = memoize((bucket) => `p:${bucket}`);
@@ -66,6 +70,7 @@ module.exports = {
   toFamilyKey,
   toHeadKey,
   toMeasureKey,
+  toNameNumberKey,
   toPairKey,
   toSecondaryKey,
   toSpecFacetKey,

@@ -64,6 +64,8 @@ function applyStockChanges(snapshot, { stockChanges, databaseSnapshot }) {
     else snapshot.outOfStock.add(productId);
   }
   snapshot.databaseSnapshot = databaseSnapshot;
+  // The text form is "xmin:xmax:active ids".
+  snapshot.nextTransactionId = Number(databaseSnapshot.split(':')[1]);
 }
 
 /** Returns `snapshot` with current stock, or a new snapshot if the catalog version changed. */
