@@ -107,7 +107,7 @@ describe('due for reorder', () => {
 test('the frequently purchased preview omits the items that are due for reorder', async () => {
   const [dueSku, otherSku] = [await addSku(), await addSku()];
   await addPastOrders(keyway, buyer, dueSku, ['100 days', '70 days', '40 days']);
-  await placeOrder(buyer, [{ sku: otherSku }]);
+  await addPastOrders(keyway, buyer, otherSku, ['9 days', '2 days']);
   assert.deepEqual(getSkus((await getHome()).frequent), [otherSku]);
 });
 

@@ -27,10 +27,10 @@ async function getDeliveryPromise({ db, settings }, user) {
   };
 }
 
-/** The first of `topItems` that are not in `dueItems`, unless that would leave the preview empty. */
+/** The repeat purchases of `topItems` that are not in `dueItems`, or `topItems` if there are none. */
 function selectFrequentPreview(topItems, dueItems) {
   const dueSkus = new Set(dueItems.map(({ sku }) => sku));
-  const otherItems = topItems.filter(({ sku }) => !dueSkus.has(sku));
+  const otherItems = topItems.filter(({ sku, count }) => count > 1 && !dueSkus.has(sku));
   return (otherItems.length > 0 ? otherItems : topItems).slice(0, FREQUENT_PREVIEW_LIMIT);
 }
 
