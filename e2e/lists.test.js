@@ -71,3 +71,18 @@ test('deleting a list returns to Lists @phone', async ({ keyway, page, openAs })
   await expect(getVisibleText(page, 'No personal lists yet')).toBeVisible();
   await expect.poll(() => getLists(buyer)).toEqual([]);
 });
+
+test('the cart is saved as a new list @phone', async ({ keyway, page, openAs }) => {
+  const buyer = await keyway.addUser();
+  const { sku } = await keyway.addProduct();
+  await buyer.addToCart(sku, 3);
+  await openAs(buyer, '/cart');
+
+  await getButton(page, 'Save as list').click();
+  await page.getByLabel('List name').fill('Weekly');
+  await getButton(page, 'Create list').click();
+
+  await expect
+    .poll(() => getLists(buyer))
+    .toMatchObject([{ name: 'Weekly', items: [{ sku, qty: 3 }] }]);
+});

@@ -1,6 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { formatCount, formatMoney } from '@keyway/rules/format';
+import useIsDesktop from '../hooks/useIsDesktop';
 import IconButton from './IconButton';
+import { TABLE_FROM } from './ProductRow';
 import Row from './Row';
 import Stepper from './Stepper';
 import Text from './Text';
@@ -22,6 +24,7 @@ export default function LineControls({
   onChangeQty,
   onRemove,
 }) {
+  const isTable = useIsDesktop(TABLE_FROM);
   return (
     <>
       <Row gap="xs" spread style={isEditable ? styles.quantity : styles.readOnlyQuantity}>
@@ -46,7 +49,11 @@ export default function LineControls({
           />
         )}
       </Row>
-      <Text variant="heading" color={product.discontinued ? 'quiet' : 'text'} style={styles.total}>
+      <Text
+        variant="heading"
+        color={product.discontinued ? 'quiet' : 'text'}
+        style={[styles.total, isTable && styles.totalColumn]}
+      >
         {formatMoney(qty * unitPriceCents)}
       </Text>
     </>
@@ -56,5 +63,6 @@ export default function LineControls({
 const styles = StyleSheet.create({
   quantity: { width: LINE_COLUMNS[0].width },
   readOnlyQuantity: { minWidth: READ_ONLY_COLUMNS[0].width },
-  total: { minWidth: LINE_COLUMNS[1].width, textAlign: 'right' },
+  total: { flexGrow: 1, textAlign: 'right' },
+  totalColumn: { minWidth: LINE_COLUMNS[1].width },
 });

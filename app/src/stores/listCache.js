@@ -1,34 +1,14 @@
 // The server's lists as last received, kept on the device for an offline start. Items and products
 // are stored as arrays and each product once, because Android cannot read a value over 2 MB.
+import { decodeProduct, encodeProduct } from '@keyway/rules/compact-product';
 import { createUserStore } from './userStore';
 
 const MAX_LISTS_CHARS = 400_000;
 const MAX_PRODUCTS_CHARS = 600_000;
 
-/** The order of a stored product's values. Changing it needs a new store `version`. */
-const PRODUCT_FIELDS = [
-  'sku',
-  'name',
-  'mfrName',
-  'ownPartNo',
-  'listPrice',
-  'featuredDiscountPct',
-  'priceCents',
-  'uom',
-  'packQty',
-  'stockQty',
-  'thumbnailUrl',
-  'discontinued',
-];
+const encodeList = (list) => ({ ...list, items: list.items.map(({ sku, qty }) => [sku, qty]) });
 
-const packProduct = (product) => PRODUCT_FIELDS.map((field) => product[field]);
-
-const unpackProduct = (values) =>
-  Object.fromEntries(PRODUCT_FIELDS.map((field, index) => [field, values[index]]));
-
-const packList = (list) => ({ ...list, items: list.items.map(({ sku, qty }) => [sku, qty]) });
-
-const unpackList = (list) => ({ ...list, items: list.items.map(([sku, qty]) => ({ sku, qty })) });
+const decodeList = (list) => ({ ...list, items: list.items.map(([sku, qty]) => ({ sku, qty })) });
 
 /** The longest prefix of `rows` whose JSON fits in `maxChars`. */
 function truncateToSize(rows, maxChars) {
@@ -50,11 +30,11 @@ export const useListCache = createUserStore(
   {
     partialize: (state) => ({
       ...state,
-      lists: truncateToSize(state.lists.map(packList), MAX_LISTS_CHARS),
+      lists: truncateToSize(state.lists.map(encodeList), MAX_LISTS_CHARS),
     }),
     merge: (stored) => ({
       isLoaded: stored?.isLoaded ?? false,
-      lists: stored?.lists.map(unpackList) ?? [],
+      lists: stored?.lists.map(decodeList) ?? [],
       includedChangeIds: stored?.includedChangeIds ?? [],
     }),
   },
@@ -65,10 +45,10 @@ export const useProductCache = createUserStore(
   { productsBySku: new Map() },
   {
     partialize: ({ productsBySku }) => ({
-      products: truncateToSize([...productsBySku.values()].map(packProduct), MAX_PRODUCTS_CHARS),
+      products: truncateToSize([...productsBySku.values()].map(encodeProduct), MAX_PRODUCTS_CHARS),
     }),
     merge: (stored) => {
-      const products = stored?.products.map(unpackProduct) ?? [];
+      const products = stored?.products.map(decodeProduct) ?? [];
       return { productsBySku: new Map(products.map((product) => [product.sku, product])) };
     },
   },
