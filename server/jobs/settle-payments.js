@@ -2,8 +2,9 @@ const { listUnsettledAttempts, reconcileAttempt } = require('../services/payment
 const { refundAttempt } = require('../services/payments/refunds');
 
 /**
- * Settles charges with an unknown outcome and sends due refunds. A queued run handles `attemptId`;
- * the scheduled run handles every attempt, which retries whatever a queued run left unsettled.
+ * Settles charges with an unknown outcome and sends due refunds. A queued run handles `attemptId`
+ * and throws on failure, so the queue retries it within seconds. The scheduled run handles every
+ * attempt, which limits the delay after a long outage to one minute.
  */
 async function run(dependencies, { attemptId } = {}) {
   if (!dependencies.gateway) return;
@@ -12,6 +13,7 @@ async function run(dependencies, { attemptId } = {}) {
       if (attempt.status === 'open') await reconcileAttempt(dependencies, attempt);
       else await refundAttempt(dependencies, attempt);
     } catch (error) {
+      if (attemptId) throw error;
       dependencies.log.error(`Payment attempt ${attempt.id} is still unsettled: ${error.message}`);
       // An unresponsive gateway would block this worker for one timeout per remaining attempt.
       if (error.name === 'TimeoutError') return;
