@@ -7,6 +7,7 @@ const PHASE_LABELS = {
   reading: 'Reading the file',
   writing: 'Writing products',
   indexing: 'Updating the search index',
+  committed: 'Committed. Applying stock changes and updating statistics',
 };
 
 /** Adds one `field=value` argument to the `pairs` collected from earlier uses of the option. */

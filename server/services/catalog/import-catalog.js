@@ -58,7 +58,9 @@ async function writeCatalog(tx, { columns, spellings, onProgress }) {
   if (newCount > 0 || (updatedCount > 0 && affectsSummaries)) await refreshCategorySummaries(tx);
 
   onProgress({ phase: 'indexing' });
-  await updateSearchIndex(tx);
+  await updateSearchIndex(tx, {
+    onProgress: (rowCount) => onProgress({ phase: 'indexing', rowCount }),
+  });
 
   if (hasField(columns, 'stockQty')) await stock.recordStockChanges(tx);
   await tx.run('UPDATE catalog_state SET version = version + 1, spec_names = $1', [
@@ -70,13 +72,13 @@ async function writeCatalog(tx, { columns, spellings, onProgress }) {
 
 /** Index-only scans need a current visibility map, and the planner needs current statistics. */
 async function vacuumCatalog(db) {
-  await db.run(`VACUUM (ANALYZE, SKIP_LOCKED, TRUNCATE false)
+  await db.untimedPool.query(`VACUUM (ANALYZE, SKIP_LOCKED, TRUNCATE false)
      products, stock, search_postings, search_repair_models, search_stale_products`);
 }
 
 async function importTable(tx, table, options) {
   const { mapping, defaults, isDryRun, storeImage, onProgress, onSkippedRow } = options;
-  await tx.run("SET LOCAL statement_timeout = 0; SET LOCAL work_mem = '64MB'");
+  await tx.run("SET LOCAL work_mem = '64MB'");
   await tx.run("SELECT pg_advisory_xact_lock(hashtext('keyway catalog import'))");
 
   const spellings = await loadSpellings(tx);
@@ -104,7 +106,7 @@ async function importTable(tx, table, options) {
  * Upserts the products of the CSV or XLSX file at `filePath` by SKU, in one transaction.
  *
  * `mapping` is `{ field: heading }` and `defaults` is `{ field: text }`, for new products only.
- * `onProgress({ phase, rowCount? })` reports the phases reading, writing and indexing.
+ * `onProgress({ phase, rowCount? })` reports the phases reading, writing, indexing and committed.
  * `onSkippedRow({ line, sku, reason })` is called for each refused or repeated row.
  * Returns `{ rowCount, importedCount, newCount, refusedCount, repeatedCount, ignoredHeadings }`.
  */
@@ -131,9 +133,10 @@ async function importCatalog(
   });
 
   const options = { mapping, defaults, isDryRun, storeImage, onProgress, onSkippedRow };
-  const summary = await db.transaction((tx) => importTable(tx, table, options));
-  if (isDryRun) return summary;
+  const summary = await db.runLongTransaction((tx) => importTable(tx, table, options));
+  if (isDryRun || summary.importedCount === 0) return summary;
 
+  onProgress({ phase: 'committed' });
   await stock.applyStockChanges(db);
   if (summary.importedCount >= LARGE_IMPORT_ROWS) await vacuumCatalog(db);
   return summary;

@@ -2,6 +2,7 @@ const { stripVTControlCharacters } = require('node:util');
 const { CsvError } = require('csv-parse');
 const { invalid } = require('../app-error');
 const { getEncoding, isXlsx, readCsvRows, readSample, readXlsxSheets } = require('./raw-rows');
+const { assertCsvWithinLimits } = require('./upload-limits');
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_HEADER_LINE = 30;
@@ -41,8 +42,8 @@ function normalizeRow(cells) {
 }
 
 /** Yields `{ line, cells, error }` for each non-empty row. A CSV row can span several lines. */
-async function* numberRows(rawRows, { isCsv }) {
-  let line = 1;
+async function* numberRows(rawRows, { isCsv, firstLine = 1 }) {
+  let line = firstLine;
   try {
     for await (const cells of rawRows) {
       const { lineBreakCount, error } = normalizeRow(cells);
@@ -51,7 +52,7 @@ async function* numberRows(rawRows, { isCsv }) {
     }
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    throw invalid('file', `A quotation mark in row ${error.records + 1} is never closed.`);
+    throw invalid('file', `A quotation mark in row ${firstLine + error.records} is never closed.`);
   }
 }
 
@@ -64,33 +65,34 @@ async function findHeader(rows, isHeader) {
   for (;;) {
     const { value: row, done } = await rows.next();
     if (done || row.line > MAX_HEADER_LINE) return { isFound: false, headings: widestCells };
-    if (isHeader(row.cells)) return { isFound: true, headings: row.cells };
+    if (isHeader(row.cells)) return { isFound: true, headings: row.cells, headerLine: row.line };
     if (row.cells.filter(Boolean).length > widestCells.length) {
       widestCells = row.cells.filter(Boolean);
     }
   }
 }
 
-/** Returns the delimiter that yields a header in `sample`, preferring the most columns. */
-async function detectDelimiter(sample, encoding, isHeader) {
+/** Returns `{ delimiter, headerLine }` for the delimiter that yields the widest header. */
+async function detectCsvLayout(sample, encoding, isHeader) {
   const candidates = [];
   for (const delimiter of DELIMITERS) {
     const options = { delimiter, encoding, to: MAX_HEADER_LINE, skip_records_with_error: true };
     const rows = numberRows(readCsvRows(sample, options), { isCsv: true });
-    const { isFound, headings } = await findHeader(rows, isHeader);
-    candidates.push({ delimiter, isFound, columnCount: headings.length });
+    const { isFound, headings, headerLine = 1 } = await findHeader(rows, isHeader);
+    candidates.push({ delimiter, headerLine, isFound, columnCount: headings.length });
   }
   candidates.sort((a, b) => b.isFound - a.isFound || b.columnCount - a.columnCount);
-  return candidates[0].delimiter;
+  return candidates[0];
 }
 
 async function openCsv(source, sample, isHeader) {
+  if (Buffer.isBuffer(source)) assertCsvWithinLimits(source);
   const encoding = getEncoding(sample);
-  const delimiter = await detectDelimiter(sample, encoding, isHeader);
-  return {
-    delimiter,
-    rows: numberRows(readCsvRows(source, { delimiter, encoding }), { isCsv: true }),
-  };
+  const { delimiter, headerLine } = await detectCsvLayout(sample, encoding, isHeader);
+  // csv-parse is several times slower on rows whose length differs from its first row's, so it
+  // starts at the header and not at a title above it.
+  const rawRows = readCsvRows(source, { delimiter, encoding, from_line: headerLine });
+  return { delimiter, rows: numberRows(rawRows, { isCsv: true, firstLine: headerLine }) };
 }
 
 /** Opens the one worksheet that has a header, or the first if none has. */

@@ -2,11 +2,14 @@
 const fs = require('node:fs');
 const { Readable, pipeline } = require('node:stream');
 const { buffer: readStream } = require('node:stream/consumers');
+const { setImmediate: yieldToEventLoop } = require('node:timers/promises');
 const { parse } = require('csv-parse');
 const { default: readWorkbook } = require('read-excel-file/node');
-const { invalid } = require('../app-error');
+const { AppError, invalid } = require('../app-error');
+const { repackWorkbookWithinLimits } = require('./upload-limits');
 
 const SAMPLE_BYTES = 64 * 1024;
+const UPLOAD_CHUNK_BYTES = 4096;
 const MAX_RECORD_CHARS = 1_000_000;
 const ZIP_SIGNATURE = Buffer.from('PK\x03\x04', 'latin1');
 
@@ -36,20 +39,30 @@ function formatXlsxCell(value) {
 /** Returns `[{ name, rows }]`. The whole workbook is loaded into memory. */
 async function readXlsxSheets(source) {
   try {
-    const sheets = await readWorkbook(source);
+    const workbook = Buffer.isBuffer(source) ? repackWorkbookWithinLimits(source) : source;
+    const sheets = await readWorkbook(workbook);
     return sheets.map(({ sheet, data }) => ({
       name: sheet,
       rows: data.map((row) => row.map(formatXlsxCell)),
     }));
-  } catch {
+  } catch (error) {
+    if (error instanceof AppError) throw error;
     throw invalid('file', 'The file is not a readable XLSX workbook. Save it as XLSX or CSV.');
+  }
+}
+
+/** Yields to the event loop between chunks, so that parsing an upload does not block requests. */
+async function* splitIntoChunks(bytes) {
+  for (let offset = 0; offset < bytes.length; offset += UPLOAD_CHUNK_BYTES) {
+    yield bytes.subarray(offset, offset + UPLOAD_CHUNK_BYTES);
+    await yieldToEventLoop();
   }
 }
 
 /** Returns a stream of rows. Empty lines are kept, so that the caller can count line numbers. */
 function readCsvRows(source, { encoding, ...options }) {
   const input = Buffer.isBuffer(source)
-    ? Readable.from([source.toString(encoding)])
+    ? Readable.from(splitIntoChunks(Buffer.from(source.toString(encoding))))
     : fs.createReadStream(source, encoding);
   const parser = parse({
     bom: true,

@@ -4,7 +4,7 @@ import { MAX_SEARCH_CHARS } from '@keyway/rules/limits';
 import IconButton from '../../components/IconButton';
 import Input from '../../components/Input';
 import Row from '../../components/Row';
-import { Colors, Elevation, Radius, Space } from '../../constants/theme';
+import { Colors, Elevation, Radius, Size, Space } from '../../constants/theme';
 import useGo from '../../hooks/useGo';
 import useIsDesktop from '../../hooks/useIsDesktop';
 import useOnline from '../../hooks/useOnline';
@@ -65,6 +65,7 @@ export default function SearchBox({ query = '' }) {
   const go = useGo();
   const inputRef = useRef(null);
   const isDesktop = useIsDesktop();
+  const isWide = useIsDesktop(Size.page);
   const isOnline = useOnline();
   const { draft, isOpen, highlightedKey } = useSearchInput();
   const options = useSuggestions();
@@ -118,7 +119,7 @@ export default function SearchBox({ query = '' }) {
         ref={inputRef}
         label="Search products"
         hideLabel
-        placeholder={getPlaceholder(isOnline, isDesktop)}
+        placeholder={getPlaceholder(isOnline, isWide)}
         icon={isOpen && !isDesktop ? undefined : 'search-outline'}
         role="combobox"
         aria-autocomplete="list"
@@ -157,9 +158,9 @@ export default function SearchBox({ query = '' }) {
   );
 }
 
-function getPlaceholder(isOnline, isDesktop) {
+function getPlaceholder(isOnline, isWide) {
   if (!isOnline) return 'Search is offline';
-  return isDesktop ? 'Search by name, size, brand or part number' : 'Search products';
+  return isWide ? 'Search by name, size, brand or part number' : 'Search products';
 }
 
 const styles = StyleSheet.create({

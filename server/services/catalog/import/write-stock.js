@@ -43,14 +43,17 @@ async function recordStockChanges(tx) {
   }
 }
 
-/** Returns the number of pending changes that were applied. */
-async function applyStockBatch(tx) {
+/** Applies the next pending changes after `previousId`. Returns their last id, or null if none. */
+async function applyStockBatch(tx, previousId) {
+  // Stock locks are released without waiting for the disk. A batch lost in a crash stays pending.
+  await tx.run('SET LOCAL synchronous_commit = off');
   const changes = await tx.all(
     `DELETE FROM pending_stock_changes WHERE id = ANY(ARRAY(
-       SELECT id FROM pending_stock_changes ORDER BY id LIMIT ${BATCH_ROWS} FOR UPDATE
-     )) RETURNING product_id, delta`,
+       SELECT id FROM pending_stock_changes WHERE id > $1 ORDER BY id LIMIT ${BATCH_ROWS} FOR UPDATE
+     )) RETURNING id, product_id, delta`,
+    [previousId],
   );
-  if (changes.length === 0) return 0;
+  if (changes.length === 0) return null;
 
   const productIds = changes.map((change) => change.productId);
   // Checkout also locks stock rows in product id order, which rules out a deadlock.
@@ -66,15 +69,15 @@ async function applyStockBatch(tx) {
      WHERE stock.product_id = totals.product_id`,
     [productIds, changes.map((change) => change.delta)],
   );
-  return changes.length;
+  return Math.max(...changes.map((change) => change.id));
 }
 
 /** Moves `pending_stock_changes` into `stock`, with one short transaction for each batch. */
 async function applyStockChanges(db) {
-  let appliedCount;
-  do {
-    appliedCount = await db.transaction(applyStockBatch);
-  } while (appliedCount > 0);
+  let previousId = 0;
+  while (previousId !== null) {
+    previousId = await db.transaction((tx) => applyStockBatch(tx, previousId));
+  }
 }
 
 module.exports = {

@@ -46,18 +46,18 @@ export default function Availability({ product, qty }) {
   const { stockQty, delivery } = product;
   return (
     <Column gap="sm">
-      <Row>
+      <Row top>
         <Icon name="cube-outline" />
-        <Row gap="xs" wrap fill>
+        <Column gap="none" fill>
           <StockLevel product={product} wanted={qty} />
           {stockQty > 0 && (
             <Text variant="small" color="quiet">
               {stockQty >= qty
-                ? `· ${formatCount(stockQty)} available`
-                : '· the rest can be backordered'}
+                ? `${formatCount(stockQty)} available`
+                : 'The rest can be backordered.'}
             </Text>
           )}
-        </Row>
+        </Column>
       </Row>
       <Column style={styles.delivery}>{delivery && <DeliveryEstimate product={product} />}</Column>
     </Column>
