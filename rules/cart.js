@@ -11,15 +11,19 @@ const lineKey = ({ sku, quoteId }) => `${quoteId ?? ''}:${sku}`;
 /** Lines in the form that `applyCartChange` edits. */
 const linesByKey = (lines) => new Map(lines.map((line) => [lineKey(line), line]));
 
-const reducesShortLine = (line, { op, qty }) =>
-  op === 'set' && line !== undefined && qty <= line.qty && line.product.stockQty < line.qty;
+/** Compares the rounded `qty`, because the pack size may have changed since `line` was quoted. */
+function isShortLineReduction(line, { op, qty }) {
+  if (op !== 'set' || !line) return false;
+  const { packQty, stockQty } = line.product;
+  return stockQty < line.qty && roundToPack(qty, packQty).qty <= line.qty;
+}
 
 function refusalOf(lines, change, product) {
   const line = lines.get(lineKey(change));
   if (!isQty(change.qty)) return refused('invalid_quantity', QTY_MESSAGE);
   if (!product) return refused('not_found', 'This part is not in the catalog.');
   if (product.discontinued) return refused('discontinued', 'This part is no longer available.');
-  if (change.quoteId && !reducesShortLine(line, change)) {
+  if (change.quoteId && !isShortLineReduction(line, change)) {
     return refused('quote_locked', 'A quoted quantity cannot be changed.');
   }
   if (!line && lines.size >= MAX_LINES) {
