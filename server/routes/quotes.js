@@ -1,5 +1,5 @@
 const express = require('express');
-const { oneOf } = require('@keyway/rules/fields');
+const { id, oneOf } = require('@keyway/rules/fields');
 const { quoteForm } = require('@keyway/rules/forms/quote');
 const { LINE_OPS } = require('@keyway/rules/lines');
 const { QUOTE_STATUSES } = require('@keyway/rules/quotes');
@@ -22,7 +22,8 @@ const pageForm = {
   status: oneOf('Status', QUOTE_STATUSES, { optional: true }),
   cursor: cursorField,
 };
-const validateDraft = validate(inBody(quoteForm, { partial: true }), createLinesChain('lines'));
+const draftChains = [...inBody(quoteForm, { partial: true }), createLinesChain('lines')];
+const draftIdChains = inBody({ draftId: id('Draft id', { optional: true }) });
 
 module.exports = function createQuotesRouter({ db }) {
   const router = express.Router();
@@ -36,7 +37,7 @@ module.exports = function createQuotesRouter({ db }) {
     reply(res, { ...page, counts });
   });
 
-  router.post('/', validateDraft, async (req, res) => {
+  router.post('/', validate(draftChains, draftIdChains), async (req, res) => {
     reply(res, await createDraft(db, req.user, req.input), 201);
   });
 
@@ -44,7 +45,7 @@ module.exports = function createQuotesRouter({ db }) {
     reply(res, await getQuote(db, req.user.accountId, req.params.id));
   });
 
-  router.patch('/:id', validateDraft, async (req, res) => {
+  router.patch('/:id', validate(draftChains), async (req, res) => {
     reply(res, await updateDraft(db, req.user, req.params.id, req.input));
   });
 
@@ -65,8 +66,8 @@ module.exports = function createQuotesRouter({ db }) {
     reply(res, await convertQuote(db, req.user, req.params.id));
   });
 
-  router.post('/:id/copy', async (req, res) => {
-    reply(res, await copyToDraft(db, req.user, req.params.id), 201);
+  router.post('/:id/copy', validate(draftIdChains), async (req, res) => {
+    reply(res, await copyToDraft(db, req.user, req.params.id, req.input), 201);
   });
 
   return router;

@@ -207,3 +207,17 @@ describe('members', () => {
     }
   });
 });
+
+test('a repeated POST /account/addresses returns the address that was saved first', async () => {
+  const buyer = await keyway.addUser();
+  const body = {
+    label: 'Dock',
+    line1: '9 Pier Road',
+    city: 'Gary',
+    region: 'IN',
+    postalCode: '46402',
+  };
+  const firstResponse = await buyer.post('/account/addresses', body).expect(201);
+  const secondResponse = await buyer.post('/account/addresses', body).expect(201);
+  assert.equal(secondResponse.body.data.id, firstResponse.body.data.id);
+});

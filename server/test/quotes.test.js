@@ -242,3 +242,38 @@ describe('conversion', () => {
     assert.equal((await getQuote(id)).status, 'priced');
   });
 });
+
+describe('draftId', () => {
+  const countDrafts = async () => (await buyer.get('/quotes').expect(200)).body.data.counts.draft;
+
+  test('concurrent POST /quotes requests with one draftId create one draft', async () => {
+    const body = {
+      draftId: randomUUID(),
+      lines: [{ sku: (await keyway.addProduct()).sku, qty: 2 }],
+    };
+    const sendRequest = () => buyer.post('/quotes', body).expect(201);
+    await Promise.all([sendRequest(), sendRequest()]);
+    assert.equal(await countDrafts(), 1);
+  });
+
+  test('a repeated copy with one draftId creates one draft', async () => {
+    const quote = await addQuote(keyway, buyer, { status: 'declined' });
+    const body = { draftId: randomUUID() };
+    await buyer.post(`/quotes/${quote.id}/copy`, body).expect(201);
+    await buyer.post(`/quotes/${quote.id}/copy`, body).expect(201);
+    assert.equal(await countDrafts(), 1);
+  });
+
+  test("the id of another account's quote returns 404", async () => {
+    const foreignQuote = await addQuote(keyway, await keyway.addUser());
+    await buyer.post('/quotes', { draftId: foreignQuote.id }).expect(404);
+  });
+});
+
+test('pack rounding cannot raise a short quoted line above its quoted quantity', async () => {
+  const { sku } = await keyway.addProduct({ stockQty: 5 });
+  const quote = await addQuote(keyway, buyer, { status: 'converted', lines: [{ sku, qty: 10 }] });
+  await keyway.db.run('UPDATE products SET pack_qty = 100 WHERE sku = $1', [sku]);
+  const cart = await buyer.changeCart({ op: 'set', sku, quoteId: quote.id, qty: 5 });
+  assert.equal(cart.lines[0].qty, 10);
+});

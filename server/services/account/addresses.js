@@ -35,16 +35,26 @@ async function validateDefaultAddress(tx, accountId, addressId) {
   if (!address) throw invalid('defaultAddressId', 'Choose one of your saved addresses.');
 }
 
-/** The first address of an account becomes its default. */
+/**
+ * The first address of an account becomes its default. If an identical address exists, it is
+ * returned instead, so that a retried request saves one address.
+ */
 const createAddress = (db, accountId, { label, line1, line2, city, region, postalCode }) =>
   db.transaction(async (tx) => {
     await lockAccount(tx, accountId);
+    const values = [accountId, label, line1, line2, city, region, postalCode];
+    const identicalAddress = await tx.one(
+      `SELECT ${ADDRESS_COLUMNS} FROM addresses WHERE account_id = $1
+         AND (label, line1, line2, city, region, postal_code) IS NOT DISTINCT FROM ($2, $3, $4, $5, $6, $7)`,
+      values,
+    );
+    if (identicalAddress) return identicalAddress;
     const address = await tx.one(
       `INSERT INTO addresses (account_id, label, line1, line2, city, region, postal_code)
        SELECT $1, $2, $3, $4, $5, $6, $7
        WHERE (SELECT count(*) FROM addresses WHERE account_id = $1) < $8
        RETURNING ${ADDRESS_COLUMNS}`,
-      [accountId, label, line1, line2, city, region, postalCode, MAX_ADDRESSES],
+      [...values, MAX_ADDRESSES],
     );
     if (!address) {
       throw conflict('too_many_addresses', `An account can have up to ${MAX_ADDRESSES} addresses.`);

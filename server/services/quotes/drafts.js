@@ -1,3 +1,4 @@
+const { randomUUID } = require('node:crypto');
 const { applyLineChange } = require('@keyway/rules/lines');
 const { canCopyQuote } = require('@keyway/rules/quotes');
 const { conflict } = require('../../utils/app-error');
@@ -27,14 +28,17 @@ function attachNotices(quote, builtLines) {
   return { ...quote, lines };
 }
 
-function createDraft(db, user, { lines = [], note }) {
+/** If quote `draftId` exists, returns it unchanged, so that a retried request creates one draft. */
+function createDraft(db, user, { draftId, lines = [], note }) {
+  const id = draftId ?? randomUUID();
   return db.transaction(async (tx) => {
     const builtLines = await buildLines(tx, user.accountId, lines, 'lines');
-    const { id } = await tx.one(
-      'INSERT INTO quotes (account_id, created_by, note) VALUES ($1, $2, $3) RETURNING id',
-      [user.accountId, user.id, note ?? ''],
+    const insertedCount = await tx.run(
+      `INSERT INTO quotes (id, account_id, created_by, note) VALUES ($1, $2, $3, $4)
+       ON CONFLICT (id) DO NOTHING`,
+      [id, user.accountId, user.id, note ?? ''],
     );
-    await saveLines(tx, LINES_TABLE, id, [], builtLines);
+    if (insertedCount > 0) await saveLines(tx, LINES_TABLE, id, [], builtLines);
     return attachNotices(await getQuote(tx, user.accountId, id), builtLines);
   });
 }
@@ -96,12 +100,12 @@ function submitDraft(db, user, quoteId) {
 }
 
 /** Creates a draft with the SKUs, quantities and note of quote `quoteId`. */
-async function copyToDraft(db, user, quoteId) {
+async function copyToDraft(db, user, quoteId, { draftId }) {
   const quote = await getQuote(db, user.accountId, quoteId);
   if (!canCopyQuote(quote)) {
     throw conflict('quote_open', 'Only a declined, expired or ordered quote can be copied.');
   }
-  return createDraft(db, user, quote);
+  return createDraft(db, user, { draftId, lines: quote.lines, note: quote.note });
 }
 
 module.exports = {

@@ -17,12 +17,13 @@ export default function AddToQuoteDialog({ items, onAdded, onClose }) {
   const isOnline = useOnline();
   const draftsQuery = usePagedQuery('/quotes', { status: 'draft' });
   const lines = items.map(({ product, qty }) => ({ sku: product.sku, qty }));
-  // A retry after a lost response reuses its change ids, so the server does not add the lines twice.
+  // A retry after a lost response reuses these ids, so the server does not add the lines twice.
+  const [draftId] = useState(() => randomUUID());
   const [changesByQuoteId] = useState(() => new Map());
 
   /** A null `quoteId` creates a new draft. */
   function addLines(quoteId) {
-    if (quoteId === null) return api.post('/quotes', { lines });
+    if (quoteId === null) return api.post('/quotes', { draftId, lines });
     if (!changesByQuoteId.has(quoteId)) {
       const changes = lines.map((line) => ({ ...line, id: randomUUID(), op: 'add' }));
       changesByQuoteId.set(quoteId, changes);

@@ -1,3 +1,5 @@
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 import { plural } from '@keyway/rules/format';
 import { canConvertQuote, canCopyQuote } from '@keyway/rules/quotes';
 import Button from '../../components/Button';
@@ -46,9 +48,13 @@ function MainAction({ quote, isInCart }) {
     refreshes: QUOTE_DEPENDENT_PATHS,
     onSuccess: (skippedSkus) => showToast(describeConversion(skippedSkus)),
   });
-  const copyAction = useAction((quoteId) => api.post(`${getQuotePath(quoteId)}/copy`), {
+  // A retry after a lost response reuses `draftId`, so the server creates one draft.
+  const [draftId, setDraftId] = useState(() => randomUUID());
+  const copyQuote = (quoteId) => api.post(`${getQuotePath(quoteId)}/copy`, { draftId });
+  const copyAction = useAction(copyQuote, {
     refreshes: QUOTE_DEPENDENT_PATHS,
     onSuccess: (draft) => {
+      setDraftId(randomUUID());
       cacheQuote(draft);
       go('Quote', { id: draft.id });
     },
