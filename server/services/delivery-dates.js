@@ -1,3 +1,4 @@
+const { LRUCache } = require('lru-cache');
 const { DateTime } = require('luxon');
 
 const MONDAY = 1;
@@ -6,6 +7,8 @@ const FRIDAY = 5;
 
 const FIXED_HOLIDAYS = ['01-01', '07-04', '12-25'];
 const TRANSIT_BUSINESS_DAYS = { next_day: { min: 1, max: 1 }, standard: { min: 2, max: 5 } };
+
+const estimateCache = new LRUCache({ max: 16 });
 
 const isFixedHoliday = (date) => FIXED_HOLIDAYS.includes(date.toISODate().slice(5));
 
@@ -40,8 +43,7 @@ function addBusinessDays(startDate, dayCount, holidays) {
   return date;
 }
 
-/** Returns `{ earliest, latest }` as ISO dates for an order placed at `now`. */
-function getDeliveryEstimate(settings, deliveryOption, now = new Date()) {
+function calculateEstimate(settings, deliveryOption, now) {
   const { year, month, day } = DateTime.fromJSDate(now, { zone: settings.warehouseTimeZone });
   const warehouseDate = DateTime.utc(year, month, day);
   const { min, max } = TRANSIT_BUSINESS_DAYS[deliveryOption];
@@ -49,6 +51,17 @@ function getDeliveryEstimate(settings, deliveryOption, now = new Date()) {
     earliest: addBusinessDays(warehouseDate, min, settings.holidays).toISODate(),
     latest: addBusinessDays(warehouseDate, max, settings.holidays).toISODate(),
   };
+}
+
+/** Returns `{ earliest, latest }` as ISO dates for an order placed at `now`. */
+function getDeliveryEstimate(settings, deliveryOption, now = new Date()) {
+  // The warehouse date changes only on a minute boundary, so a cached estimate is never stale.
+  const epochMinute = Math.floor(now.getTime() / 60_000);
+  const key = [epochMinute, deliveryOption, settings.warehouseTimeZone, settings.holidays].join();
+  if (!estimateCache.has(key)) {
+    estimateCache.set(key, calculateEstimate(settings, deliveryOption, now));
+  }
+  return { ...estimateCache.get(key) };
 }
 
 module.exports = { getDeliveryEstimate };
