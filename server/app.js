@@ -6,7 +6,7 @@ const { requireUser } = require('./middleware/auth');
 const { answerErrors, unknownRoute } = require('./middleware/errors');
 const { requestLog } = require('./middleware/request-log');
 const { listedOrigins, securityHeaders } = require('./middleware/security');
-const { productPictures, webApp } = require('./middleware/static-files');
+const { productPictures, createWebAppRouter } = require('./middleware/static-files');
 const { loadModules } = require('./utils/load-modules');
 
 function neverCache(req, res, next) {
@@ -39,7 +39,7 @@ function createApp(dependencies) {
 
   app.use('/media/products', productPictures(settings));
   app.use(['/api', '/media'], unknownRoute);
-  app.use(webApp(), unknownRoute, answerErrors(log));
+  app.use(createWebAppRouter(), unknownRoute, answerErrors(log));
   return app;
 }
 

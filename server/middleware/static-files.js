@@ -15,20 +15,25 @@ const productPictures = (settings) =>
     setHeaders: (res) => res.setHeader('Cross-Origin-Resource-Policy', 'cross-origin'),
   });
 
-/** The built web app, if there is one. Every screen's address answers with its one page. */
-function webApp() {
+/** index.html names the current bundles, so browsers must revalidate it on every load. */
+function sendIndexPage(req, res) {
+  res.sendFile('index.html', { root: WEB_BUILD, headers: { 'Cache-Control': 'no-cache' } });
+}
+
+/** Serves the web build if it exists. Any path that is not a file returns index.html. */
+function createWebAppRouter() {
   const router = express.Router();
   if (!fs.existsSync(path.join(WEB_BUILD, 'index.html'))) return router;
 
   router.use(compression());
-  for (const folder of ['/_expo', '/assets']) {
-    router.use(folder, express.static(path.join(WEB_BUILD, folder), FOREVER), (req, res) =>
+  for (const directory of ['/_expo', '/assets']) {
+    router.use(directory, express.static(path.join(WEB_BUILD, directory), FOREVER), (req, res) =>
       res.sendStatus(404),
     );
   }
   router.use(express.static(WEB_BUILD, { index: false }));
-  router.get('/{*screen}', (req, res) => res.sendFile('index.html', { root: WEB_BUILD }));
+  router.get('/{*screen}', sendIndexPage);
   return router;
 }
 
-module.exports = { productPictures, webApp };
+module.exports = { productPictures, createWebAppRouter };
