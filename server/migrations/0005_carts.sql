@@ -14,6 +14,7 @@ BEGIN
   RETURN NULL;
 END $$;
 CREATE TRIGGER users_open_cart AFTER INSERT ON users FOR EACH ROW EXECUTE FUNCTION open_cart();
+INSERT INTO carts (user_id) SELECT id FROM users;
 
 CREATE TABLE cart_lines (
   user_id uuid NOT NULL REFERENCES carts,

@@ -23,6 +23,17 @@ CREATE TABLE purchase_stats (
 CREATE INDEX purchase_stats_ranking
   ON purchase_stats (account_id, order_count DESC, last_ordered_at DESC, sku);
 
+INSERT INTO purchases
+SELECT o.account_id, l.sku, o.id, sum(l.qty), o.placed_at
+FROM orders o JOIN order_lines l ON l.order_id = o.id
+WHERE o.status IN ('placed', 'shipped', 'delivered') AND o.placed_at > now() - interval '12 months'
+GROUP BY o.id, l.sku;
+
+INSERT INTO purchase_stats
+SELECT account_id, sku, count(*), min(ordered_at), max(ordered_at),
+       (array_agg(qty ORDER BY ordered_at DESC))[1]
+FROM purchases GROUP BY account_id, sku;
+
 CREATE TABLE recent_views (
   user_id uuid PRIMARY KEY REFERENCES users,
   -- Distinct SKUs, most recently viewed first.
