@@ -6,15 +6,20 @@ const FAST_BCRYPT_COST = 4;
 
 const generateEmail = () => `${randomUUID().slice(0, 13)}@example.com`;
 
-/** Like `keyway.addUser`, with a random `password`. */
-async function addUserWithPassword(keyway, options) {
-  const user = await keyway.addUser(options);
+/** Gives `user` a random password and returns it. */
+async function setRandomPassword(keyway, user) {
   const password = randomUUID();
   await keyway.db.run('UPDATE users SET password_hash = $2 WHERE id = $1', [
     user.id,
     bcrypt.hashSync(password, FAST_BCRYPT_COST),
   ]);
-  return { ...user, password };
+  return password;
+}
+
+/** Like `keyway.addUser`, with a random `password`. */
+async function addUserWithPassword(keyway, options) {
+  const user = await keyway.addUser(options);
+  return { ...user, password: await setRandomPassword(keyway, user) };
 }
 
 /** Returns the supertest request for POST /auth/login. */
@@ -41,6 +46,7 @@ async function inviteMember(keyway, admin, { email = generateEmail(), role = 'bu
 
 module.exports = {
   generateEmail,
+  setRandomPassword,
   addUserWithPassword,
   postLogin,
   getMe,
