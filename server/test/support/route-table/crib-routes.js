@@ -56,7 +56,7 @@ module.exports = {
     prepare: () => buildUpload('Your part number,SKU\nOWN-1,A200'),
   },
   'PUT /part-numbers/:number': {
-    prepare: () => ({ params: { number: 'OWN-2' }, body: { sku: 'A200', reassign: true } }),
+    prepare: () => ({ params: { number: 'OWN-2' }, body: { sku: 'A200' } }),
   },
   'DELETE /part-numbers/:number': {
     outsiderStatus: 404,
