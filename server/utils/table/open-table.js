@@ -16,7 +16,7 @@ const toHeadingKey = (heading) => heading.toLowerCase().replace(/[^\p{L}\p{N}]/g
 /** Trims `text`, and replaces each run of whitespace or control characters with one space. */
 const normalizeCell = (text) =>
   stripVTControlCharacters(text)
-    .replace(/[\u200b\ufeff]/g, '')
+    .replace(/[\u200b\ufeff\p{Cs}]/gu, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()
     .normalize();
