@@ -16,9 +16,11 @@ const EXTRA_LINE = LINES[500];
 const keyway = useKeyway();
 let admin;
 
-const toAddChanges = (lines, fields) => lines.map((line) => ({ ...line, ...fields, id: randomUUID(), op: 'add' }));
+const toAddChanges = (lines, fields) =>
+  lines.map((line) => ({ ...line, ...fields, id: randomUUID(), op: 'add' }));
 
-const uploadTable = (content) => admin.post('/bin-labels/import').attach('file', Buffer.from(content), 'table');
+const uploadTable = (content) =>
+  admin.post('/bin-labels/import').attach('file', Buffer.from(content), 'table');
 
 /** Returns the fixture workbook with `rowsXml` as the rows of its sheet. */
 function buildWorkbook(rowsXml) {
@@ -65,7 +67,10 @@ const REQUEST_LIMITS = {
 
 describe('limits', () => {
   before(async () => {
-    await importProducts(keyway, LINES.map(({ sku }) => ({ sku, name: 'Washer' })));
+    await importProducts(
+      keyway,
+      LINES.map(({ sku }) => ({ sku, name: 'Washer' })),
+    );
     admin = await keyway.addUser({ role: 'admin' });
   });
 

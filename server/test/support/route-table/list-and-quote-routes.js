@@ -51,7 +51,10 @@ module.exports = {
   'PATCH /lists/:id': createListEntry(LIST_BODY),
   'DELETE /lists/:id': createListEntry(),
   'GET /quotes': { prepare: () => ({ query: { status: 'draft', cursor: '999999' } }) },
-  'POST /quotes': { status: 201, prepare: () => ({ body: { ...QUOTE_BODY, draftId: randomUUID() } }) },
+  'POST /quotes': {
+    status: 201,
+    prepare: () => ({ body: { ...QUOTE_BODY, draftId: randomUUID() } }),
+  },
   'GET /quotes/:id': createQuoteEntry('priced'),
   'PATCH /quotes/:id': createQuoteEntry('draft', QUOTE_BODY),
   'DELETE /quotes/:id': createQuoteEntry('draft'),
