@@ -4,10 +4,11 @@ const { loadModules } = require('../utils/load-modules');
 const { openDatabase } = require('./database');
 const { startJobLeases } = require('./job-leases');
 
-const CONCURRENCY = 3;
+// Jobs mostly wait for I/O. With fewer workers, mail falls behind orders on a busy process.
+const CONCURRENCY = 10;
 // The queue has its own pool because it holds one connection permanently for LISTEN, and because
 // leases must be renewed even when requests have exhausted the main pool.
-const QUEUE_POOL_SIZE = 3;
+const QUEUE_POOL_SIZE = 4;
 
 const createJobLogger = (log) =>
   new Logger(() => (level, message) => {

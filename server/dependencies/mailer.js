@@ -5,6 +5,7 @@ function createMailer({ settings }) {
     {
       url: settings.smtpUrl,
       pool: true,
+      maxConnections: 8,
       // The job queue does the retrying.
       maxRequeues: 0,
       idleTimeout: 20_000,

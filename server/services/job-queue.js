@@ -9,6 +9,9 @@ async function queueJob(tx, name, payload = {}, { runAt = null, key = null, prio
   );
 }
 
+/** Removes the job that was queued with `key`. If it is already running, it is not retried. */
+const cancelJob = (tx, key) => tx.run('SELECT FROM graphile_worker.remove_job($1)', [key]);
+
 /** Deletes the jobs whose last attempt failed over 30 days ago. */
 function deleteFailedJobs(db) {
   return db.run(
@@ -19,4 +22,4 @@ function deleteFailedJobs(db) {
   );
 }
 
-module.exports = { queueJob, deleteFailedJobs };
+module.exports = { queueJob, cancelJob, deleteFailedJobs };

@@ -1,4 +1,5 @@
 // The fault drill: concurrent buyers order from two server processes while faults are injected.
+const { setTimeout: sleep } = require('node:timers/promises');
 const { createRandom } = require('../../../../dev/catalog/random');
 const { cancelOrder } = require('../../../services/orders/status');
 const { startCluster } = require('../cluster');
@@ -12,6 +13,7 @@ const BUYER_COUNT = 50;
 const ACCOUNT_COUNT = 10;
 const PRODUCT_COUNT = 100;
 const ORDERS_PER_CANCELLATION = 10;
+const ORDERS_PER_FAULT_ROUND = 500;
 const GATEWAY_TIMEOUT_MS = 1500;
 const RECOVERY_TIMEOUT_MS = 120_000;
 
@@ -40,10 +42,10 @@ async function addBuyers(cluster, { client, products, seed }) {
   );
 }
 
-/** Runs whole fault rounds until `minOrderCount` orders are placed. The operator cancels some. */
+/** Places at least `minOrderCount` orders, cancels some, and ends with a fault round. */
 async function runWorkload(cluster, { buyers, minOrderCount, seed }) {
   const orders = [];
-  let roundCount = 0;
+  const roundCount = Math.ceil(minOrderCount / ORDERS_PER_FAULT_ROUND);
   let isRunning = true;
 
   async function runBuyer(buyer) {
@@ -57,9 +59,10 @@ async function runWorkload(cluster, { buyers, minOrderCount, seed }) {
 
   async function runFaults() {
     const random = createRandom(`${seed}:faults`);
-    while (isRunning && orders.length < minOrderCount) {
-      await runFaultRound(cluster, random);
-      roundCount += 1;
+    for (let round = 1; isRunning && round <= roundCount; round += 1) {
+      const targetOrderCount = Math.min(round * ORDERS_PER_FAULT_ROUND, minOrderCount);
+      while (isRunning && orders.length < targetOrderCount) await sleep(50);
+      if (isRunning) await runFaultRound(cluster, random);
     }
   }
 
@@ -68,6 +71,7 @@ async function runWorkload(cluster, { buyers, minOrderCount, seed }) {
     await Promise.race(tasks);
   } finally {
     isRunning = false;
+    await Promise.allSettled(tasks);
   }
   await Promise.all(tasks);
   return { orders, roundCount };
