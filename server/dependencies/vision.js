@@ -2,7 +2,7 @@ const { createVisionEngine } = require('../services/vision/engine');
 const { findUnindexedImages, queueImageIndexing } = require('../services/vision/image-indexer');
 
 module.exports = async function createVision({ settings, log, db }) {
-  const vision = await createVisionEngine({ settings, log, db });
+  const vision = await createVisionEngine({ settings });
   log.info(`Photo search uses ${vision.encoder.name}.`);
   if (!vision.encoder.modelPath) {
     log.info('For better matches, run "npm run admin -- fetch-model" and restart.');

@@ -12,7 +12,7 @@ const VECTOR_FORMAT_VERSION = 1;
 const BUILT_IN_ENCODER = {
   id: `built-in-v${VECTOR_FORMAT_VERSION}`,
   name: 'the built-in outline and color descriptor',
-  strongSimilarity: 0.8,
+  strongSimilarity: 0.97,
 };
 
 const isText = (value) => typeof value === 'string' && value !== '';

@@ -6,11 +6,10 @@ const MAX_PRODUCTS_PER_IMAGE = 6;
 
 /**
  * Runs `work(tx)` as the only indexer. No image is then encoded twice, and vector ids become
- * visible in ascending order, which the vector cache relies on.
+ * visible in ascending order, which vector-index.js relies on.
  */
 function runWithIndexLock(db, work) {
-  return db.transaction(async (tx) => {
-    await tx.run('SET LOCAL statement_timeout = 0');
+  return db.runLongTransaction(async (tx) => {
     await tx.run("SELECT pg_advisory_xact_lock(hashtext('keyway image index'))");
     return work(tx);
   });

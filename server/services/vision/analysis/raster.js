@@ -1,6 +1,8 @@
 // A raster is `{ data, width, height, channels }`, with one byte for each channel of each pixel.
 const sharp = require('sharp');
 
+const COLOR_IMAGE_SIZE = 800;
+
 async function toRaster(pipeline) {
   const { data, info } = await pipeline.raw().toBuffer({ resolveWithObject: true });
   return { data, width: info.width, height: info.height, channels: info.channels };
@@ -12,12 +14,10 @@ const toPipeline = ({ data, width, height, channels }) =>
 const shrinkToFit = (pipeline, maxSize) =>
   pipeline.resize(maxSize, maxSize, { fit: 'inside', withoutEnlargement: true });
 
-/** Decodes a file path or buffer to an upright RGB raster of at most `maxSize` pixels a side. */
-function decodeImage(input, maxSize) {
-  const pipeline = sharp(input, { autoOrient: true, failOn: 'error' }).flatten({
-    background: 'white',
-  });
-  return toRaster(shrinkToFit(pipeline, maxSize).toColorspace('srgb'));
+/** Decodes `input`, a file path or a buffer, to the RGB raster that the encoders take. */
+function decodeColorImage(input) {
+  const pipeline = sharp(input).flatten({ background: 'white' }).toColorspace('srgb');
+  return toRaster(shrinkToFit(pipeline, COLOR_IMAGE_SIZE));
 }
 
-module.exports = { toRaster, toPipeline, shrinkToFit, decodeImage };
+module.exports = { COLOR_IMAGE_SIZE, toRaster, toPipeline, shrinkToFit, decodeColorImage };

@@ -6,6 +6,7 @@ const { normalizeVector } = require('./vectors');
 
 const IMAGE_SIZE = 256;
 const RING_COUNT = 12;
+const SECTOR_COUNT = 64;
 const HARMONIC_COUNT = 9;
 /** The radius of the outermost ring, in units of the foreground's root-mean-square radius. */
 const MAX_RADIUS = 2;
@@ -45,20 +46,31 @@ function addToBins(bins, position, weight) {
   bins[(lowerIndex + 1) % bins.length] += weight * upperShare;
 }
 
+function calculateHarmonicMagnitude(signal, harmonic) {
+  let real = 0;
+  let imaginary = 0;
+  for (const [index, value] of signal.entries()) {
+    const phase = (2 * Math.PI * harmonic * index) / signal.length;
+    real += value * Math.cos(phase);
+    imaginary += value * Math.sin(phase);
+  }
+  return Math.hypot(real, imaginary);
+}
+
 /** Returns the square root of each harmonic's magnitude on each ring, for the signal `getValue(pixel)`. */
 function calculateRingHarmonics(pixels, getValue) {
+  const sectors = Array.from({ length: SECTOR_COUNT }, () => new Float64Array(RING_COUNT));
+  for (const pixel of pixels) {
+    const sectorIndex = Math.floor((pixel.angle / (2 * Math.PI) + 1) * SECTOR_COUNT) % SECTOR_COUNT;
+    const ringPosition = Math.min(1, pixel.radius / MAX_RADIUS) * (RING_COUNT - 1);
+    addToBins(sectors[sectorIndex], ringPosition, getValue(pixel));
+  }
+
   const magnitudes = [];
-  for (let harmonic = 0; harmonic < HARMONIC_COUNT; harmonic += 1) {
-    const realParts = new Float64Array(RING_COUNT);
-    const imaginaryParts = new Float64Array(RING_COUNT);
-    for (const pixel of pixels) {
-      const ringPosition = Math.min(1, pixel.radius / MAX_RADIUS) * (RING_COUNT - 1);
-      const value = getValue(pixel);
-      addToBins(realParts, ringPosition, value * Math.cos(harmonic * pixel.angle));
-      addToBins(imaginaryParts, ringPosition, value * Math.sin(harmonic * pixel.angle));
-    }
-    for (let ring = 0; ring < RING_COUNT; ring += 1) {
-      magnitudes.push(Math.sqrt(Math.hypot(realParts[ring], imaginaryParts[ring])));
+  for (let ring = 0; ring < RING_COUNT; ring += 1) {
+    const signal = sectors.map((sector) => sector[ring]);
+    for (let harmonic = 0; harmonic < HARMONIC_COUNT; harmonic += 1) {
+      magnitudes.push(Math.sqrt(calculateHarmonicMagnitude(signal, harmonic)));
     }
   }
   return magnitudes;
@@ -95,7 +107,7 @@ async function encodeImage(fullImage) {
 async function createOutlineEncoder() {
   return {
     encodeImage,
-    encodeQuery: async (image) => ({ vector: await encodeImage(image), labels: [] }),
+    encodeQuery: async (image) => ({ vector: await encodeImage(image), label: null }),
   };
 }
 

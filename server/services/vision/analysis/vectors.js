@@ -1,5 +1,10 @@
 const INT8_MAX = 127;
 
+function getMedian(values) {
+  const sorted = Float32Array.from(values).sort();
+  return sorted[Math.floor(sorted.length / 2)];
+}
+
 /** Scales `vector` to Euclidean length `length`. A zero vector stays zero. */
 function normalizeVector(vector, length = 1) {
   const norm = Math.sqrt(vector.reduce((sum, value) => sum + value * value, 0));
@@ -24,4 +29,4 @@ function quantizeVector(vector) {
   return Int8Array.from(vector, (value) => Math.round(value * scale));
 }
 
-module.exports = { normalizeVector, averageVectors, quantizeVector };
+module.exports = { getMedian, normalizeVector, averageVectors, quantizeVector };

@@ -1,0 +1,3 @@
+const { deleteExpiredPhotos } = require('../services/vision/image-queries');
+
+module.exports = { cron: '37 * * * *', run: deleteExpiredPhotos };
