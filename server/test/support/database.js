@@ -2,19 +2,25 @@ const { randomBytes } = require('node:crypto');
 const { openDatabase } = require('../../config/database');
 const { readCommandSettings } = require('../../config/settings');
 
-const urlOf = (name) =>
+const getDatabaseUrl = (name) =>
   Object.assign(new URL(readCommandSettings().databaseUrl), { pathname: `/${name}` }).href;
 
-async function onServer(statement) {
-  const db = openDatabase({ databaseUrl: urlOf('postgres') });
-  await db.run(statement).finally(db.close);
+/** Runs `sql` in the maintenance database of the server that DATABASE_URL names. */
+function queryServer(sql, values) {
+  const db = openDatabase({ databaseUrl: getDatabaseUrl('postgres') });
+  return db.all(sql, values).finally(db.close);
 }
 
-/** An empty database of its own, on the server that DATABASE_URL names. */
-async function createDatabase(prefix = 'keyway_test') {
+/** Creates a uniquely named database, which is empty unless `templateName` is given. */
+async function createDatabase(prefix = 'keyway_test', templateName) {
   const name = `${prefix}_${randomBytes(6).toString('hex')}`;
-  await onServer(`CREATE DATABASE ${name}`);
-  return { url: urlOf(name), drop: () => onServer(`DROP DATABASE ${name} WITH (FORCE)`) };
+  const templateClause = templateName ? `TEMPLATE ${templateName} STRATEGY FILE_COPY` : '';
+  await queryServer(`CREATE DATABASE ${name} ${templateClause}`);
+  return {
+    name,
+    url: getDatabaseUrl(name),
+    drop: () => queryServer(`DROP DATABASE ${name} WITH (FORCE)`),
+  };
 }
 
-module.exports = { createDatabase };
+module.exports = { createDatabase, queryServer };
