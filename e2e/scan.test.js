@@ -66,7 +66,7 @@ test('cached and uncached codes scanned offline reach the cart after reconnectin
   await typeCode(page, uncachedProduct.sku);
   await expect(getVisibleText(page, 'Saved for later')).toBeVisible();
   await getButton(page, 'Send to cart').click();
-  await expect(getVisibleText(page, '1 change waiting')).toBeVisible();
+  await expect(getVisibleText(page, '2 changes waiting')).toBeVisible();
   await context.setOffline(false);
 
   await expectCartQuantities(buyer, { [label.sku]: 6, [uncachedProduct.sku]: 4 });

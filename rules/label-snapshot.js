@@ -1,30 +1,15 @@
 // The compact form in which the server sends bin labels and devices store them: arrays without keys.
+const { decodeProduct, encodeProduct } = require('./compact-product');
 
 /** Increment this when the fields change; devices then discard their stored copy. */
 const LABEL_SNAPSHOT_FORMAT = 1;
 
-const PRODUCT_FIELDS = [
-  'sku',
-  'name',
-  'mfrName',
-  'ownPartNo',
-  'listPrice',
-  'featuredDiscountPct',
-  'priceCents',
-  'uom',
-  'packQty',
-  'stockQty',
-  'thumbnailUrl',
-  'discontinued',
-  'replacementSku',
-];
-
 function encodeLabel({ code, defaultQty, location, product }) {
-  return [code, defaultQty, location, ...PRODUCT_FIELDS.map((field) => product[field])];
+  return [code, defaultQty, location, ...encodeProduct(product)];
 }
 
 function decodeLabel([code, defaultQty, location, ...values]) {
-  const product = Object.fromEntries(PRODUCT_FIELDS.map((field, index) => [field, values[index]]));
+  const product = decodeProduct(values);
   return { code, sku: product.sku, defaultQty, location, product };
 }
 

@@ -62,12 +62,13 @@ describe('POST /quick-order/validate', () => {
     assert.deepEqual(await summarizeRows('A100,1,200'), [['ambiguous', 'A100', null]]);
   });
 
-  test('51 rows are refused with the limit', async () => {
-    const response = await buyer
-      .post('/quick-order/validate', { text: 'A100,1\n'.repeat(51) })
-      .expect(400);
-    assert.match(response.body.message, /up to 50 rows/);
-  });
+  for (const rowCount of [51, 20_000]) {
+    test(`${rowCount} rows are refused with the limit`, async () => {
+      const text = 'A100,1\n'.repeat(rowCount);
+      const response = await buyer.post('/quick-order/validate', { text }).expect(400);
+      assert.match(response.body.message, /up to 50 rows/);
+    });
+  }
 
   for (const text of [undefined, 7, ['A100'], 'A\0,1']) {
     test(`text = ${JSON.stringify(text)} is a 400`, async () => {

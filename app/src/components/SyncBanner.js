@@ -4,25 +4,29 @@ import { Colors, Space } from '../constants/theme';
 import useAnnouncement from '../hooks/useAnnouncement';
 import useOnline from '../hooks/useOnline';
 import { dismissRefusals, useQueue } from '../stores/queue';
+import { usePendingScanCount } from '../stores/scanTally';
 import Button from './Button';
 import Icon from './Icon';
 import Row from './Row';
 import Text from './Text';
 
 function ConnectionBanner() {
-  const online = useOnline();
-  const stuck = useQueue(({ waiting, failures }) => (!online || failures > 0 ? waiting.length : 0));
-  const state = online ? 'Keyway is not answering' : 'You are offline';
-  const shown = !online || stuck > 0;
-  useAnnouncement(shown && state);
-  if (!shown) return null;
+  const isOnline = useOnline();
+  const queuedCount = useQueue(({ waiting, failures }) =>
+    !isOnline || failures > 0 ? waiting.length : 0,
+  );
+  const waitingCount = queuedCount + usePendingScanCount();
+  const statusText = isOnline ? 'Keyway is not answering' : 'You are offline';
+  const isVisible = !isOnline || queuedCount > 0;
+  useAnnouncement(isVisible && statusText);
+  if (!isVisible) return null;
   return (
     <Row role="status" style={[styles.banner, styles.offline]}>
       <Icon name="cloud-offline-outline" color="warning" />
       <Text variant="small" strong color="warning">
-        {state} ·{' '}
-        {stuck > 0
-          ? `${plural(stuck, 'change')} waiting to sync`
+        {statusText} ·{' '}
+        {waitingCount > 0
+          ? `${plural(waitingCount, 'change')} waiting to sync`
           : 'cart, lists and scanner still work'}
       </Text>
     </Row>

@@ -16,6 +16,13 @@ export const useScanTally = createUserStore('scan-tally', {
   isCameraEnabled: true,
 });
 
+/** Returns the number of scans that the server has not looked up yet. */
+export function usePendingScanCount() {
+  return useScanTally(
+    ({ unresolved }) => unresolved.filter(({ status }) => status === 'pending').length,
+  );
+}
+
 /** Scans are summed in `requestedQty` and rounded to whole packs once. */
 export const roundLineQty = ({ requestedQty, product }) =>
   roundToPack(requestedQty, product.packQty);

@@ -1,5 +1,4 @@
 const { plural } = require('@keyway/rules/format');
-const { notFound } = require('../../utils/app-error');
 
 const IMPORT_COMMANDS = [
   {
@@ -16,15 +15,6 @@ const IMPORT_COMMANDS = [
   },
 ];
 
-async function findAccountId(db, memberEmail) {
-  const member = await db.one(
-    'SELECT account_id FROM users WHERE lower(email) = lower($1) AND removed_at IS NULL',
-    [memberEmail],
-  );
-  if (!member) throw notFound(`A member with the email address ${memberEmail}`);
-  return member.accountId;
-}
-
 /** 0: every row was imported. 2: some rows were. 1: none was. */
 function getExitCode({ importedCount, rejectedRows }) {
   if (importedCount === 0) return 1;
@@ -40,8 +30,10 @@ module.exports = function registerImportCommands(program, withDependencies) {
       .requiredOption('--account <email>', 'the email address of any member of the account')
       .action(
         withDependencies(async ({ db }, file, options) => {
+          const { findAccountIdByEmail } = require('../../services/account/accounts');
+          const accountId = await findAccountIdByEmail(db, options.account);
           const importFile = loadImporter();
-          const report = await importFile(db, await findAccountId(db, options.account), file);
+          const report = await importFile(db, accountId, file);
           for (const { line, message } of report.rejectedRows) {
             console.error(`Line ${line}: ${message}`);
           }
