@@ -4,8 +4,18 @@ const { ownOrigins } = require('../middleware/security');
 const { inBody, recordId, validate } = require('../middleware/validate');
 const { createCardFormLink } = require('../services/payments/card-form-links');
 const { deleteCard, listCards } = require('../services/payments/cards');
+const { createRateLimit } = require('../services/rate-limits');
 const { conflict, invalid } = require('../utils/app-error');
 const { reply } = require('../utils/reply');
+
+// With the attempt limit of each link, this bounds how many card numbers a user can try.
+const LINK_LIMIT = {
+  name: 'card-form-link',
+  maxCount: 20,
+  windowMinutes: 60,
+  getKey: (user) => user.id,
+  message: 'You can open the card form 20 times an hour.',
+};
 
 const linkForm = {
   returnUrl: text('returnUrl', { max: 500 }),
@@ -23,6 +33,7 @@ function isAllowedReturnUrl(settings, returnUrl) {
 }
 
 module.exports = function createPaymentMethodsRouter({ db, settings, gateway }) {
+  const linkLimit = createRateLimit(db, LINK_LIMIT);
   const router = express.Router();
   router.param('id', recordId('That card'));
 
@@ -36,6 +47,7 @@ module.exports = function createPaymentMethodsRouter({ db, settings, gateway }) 
     if (!isAllowedReturnUrl(settings, req.input.returnUrl)) {
       throw invalid('returnUrl', 'returnUrl must be an address of the Keyway app.');
     }
+    await linkLimit.consume(req.user);
     reply(res, { path: await createCardFormLink(db, req.user, req.input) }, 201);
   });
 

@@ -56,6 +56,12 @@ describe('card form link', () => {
     await postCardForm(keyway, formPath).expect(410);
   });
 
+  test('returns 429 after 20 links in an hour', async () => {
+    const user = await keyway.addUser();
+    for (let index = 0; index < 20; index += 1) await createCardFormPath(user);
+    await user.post('/payment-methods/form-links', { returnUrl: keyway.url }).expect(429);
+  });
+
   test('selects the card in the checkout form when selectForCheckout is set', async () => {
     const { user, formPath } = await openForm({ selectForCheckout: true });
     await postCardForm(keyway, formPath).expect(303);

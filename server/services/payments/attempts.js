@@ -1,5 +1,5 @@
 const { setTimeout: sleep } = require('node:timers/promises');
-const { queueJob } = require('../job-queue');
+const { cancelJob, queueJob } = require('../job-queue');
 const { queuePaymentFailedMail } = require('../orders/mails');
 const { markOrderPlaced } = require('../orders/placement');
 const { loadOrder } = require('../orders/queries');
@@ -20,7 +20,7 @@ async function openAttempt(tx, settings, { id: orderId, number, totalCents, card
     [orderId, totalCents, card.brand, card.last4],
   );
   const runAt = new Date(createdAt.getTime() + settings.cardGatewayTimeoutMs + SETTLEMENT_DELAY_MS);
-  await queueJob(tx, 'settle-payments', { attemptId: id }, { runAt });
+  await queueJob(tx, 'settle-payments', { attemptId: id }, { runAt, key: id });
   const request = { token: card.gatewayToken, amountCents: totalCents, reference: String(number) };
   return { id, orderId, request };
 }
@@ -57,7 +57,10 @@ async function chargeAttempt({ db, settings, gateway, log }, attempt) {
     log.error(`Payment attempt ${attempt.id} has an unknown outcome: ${error.message}`);
     return;
   }
-  await db.transaction((tx) => settleAttempt(tx, settings, attempt, charge));
+  await db.transaction(async (tx) => {
+    const order = await settleAttempt(tx, settings, attempt, charge);
+    if (order) await cancelJob(tx, attempt.id);
+  });
 }
 
 /** Waits while another request, possibly in another process, is charging order `orderId`. */
