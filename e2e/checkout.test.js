@@ -4,6 +4,7 @@ const { listOrders, placeOrder } = require('../server/test/support/orders');
 const { addQuote, backdateQuoteExpiry } = require('../server/test/support/quotes');
 const { getConfirmationHeading } = require('./support/checkout');
 const { expect, getButton, getVisibleText, test } = require('./support/fixtures');
+const { submitForm } = require('./support/sign-in');
 
 async function addBuyerWithCart(keyway) {
   const buyer = await keyway.addUser();
@@ -14,6 +15,27 @@ async function addBuyerWithCart(keyway) {
 
 const setListPrice = (keyway, sku, cents) =>
   keyway.db.run('UPDATE products SET list_price_cents = $2 WHERE sku = $1', [sku, cents]);
+
+test('an address added at checkout is listed and selected @desktop', async ({
+  keyway,
+  openAs,
+  page,
+}) => {
+  const { buyer } = await addBuyerWithCart(keyway);
+  await openAs(buyer, '/checkout');
+
+  await getButton(page, 'Add an address').click();
+  const valuesByLabel = {
+    'Address name': 'East dock',
+    'Street address': '2 Mill Road',
+    City: 'Chicago',
+    State: 'IL',
+    'ZIP code': '60601',
+  };
+  await submitForm(page.getByRole('dialog'), valuesByLabel, 'Save address');
+
+  await expect(page.getByRole('radio', { name: 'East dock' })).toBeChecked();
+});
 
 test('short lines are backordered or reduced before ordering on terms @phone', async ({
   keyway,

@@ -18,7 +18,7 @@ export default function AddressDialog({ address, onSaved, onClose }) {
     const savedAddress = address
       ? await api.patch(`/account/addresses/${address.id}`, values)
       : await api.post('/account/addresses', values);
-    await invalidate('/account');
+    await invalidate('/account', '/checkout');
     onSaved?.(savedAddress);
     onClose();
   });
