@@ -87,3 +87,21 @@ test("a handheld scanner's Enter key does not press the focused button @desktop"
 
   await expect(getQuantityInput(page, product)).toHaveValue('12');
 });
+
+test('checkout is disabled while a scan awaits its lookup @desktop', async ({
+  keyway,
+  page,
+  openAs,
+}) => {
+  const buyer = await keyway.addUser();
+  await buyer.addToCart((await keyway.addProduct()).sku);
+  await page.route('**/api/scan/lookup', (route) => route.abort());
+  await openAs(buyer, '/scan?mode=catalog');
+  await typeCode(page, (await keyway.addProduct()).sku);
+
+  await page.getByRole('link', { name: 'Cart, 1 item' }).click();
+  await getButton(page, 'Check out').click();
+
+  await expect(getVisibleText(page, '1 scanned item is not in your cart yet')).toBeVisible();
+  await expect(getButton(page, 'Place order')).toBeDisabled();
+});

@@ -6,7 +6,7 @@ const ORDER_STATUS_TITLES = {
   placed: 'Placed',
   shipped: 'Shipped',
   delivered: 'Delivered',
-  cancelled: 'Cancelled',
+  cancelled: 'Canceled',
 };
 
 const DELIVERY_TITLES = { next_day: 'Next-day delivery', standard: 'Standard delivery' };

@@ -6,10 +6,14 @@ CREATE TABLE bin_labels (
   sku text COLLATE "C" NOT NULL REFERENCES products (sku),
   default_qty integer NOT NULL CHECK (default_qty BETWEEN 1 AND 9999),
   location text NOT NULL DEFAULT '',
+  -- `location` with each number padded to nine digits, so that "Aisle 2" sorts before "Aisle 10".
+  location_key text COLLATE "C" GENERATED ALWAYS AS (
+    regexp_replace(regexp_replace(lower(location), '\d+', '00000000\&', 'g'), '0*(\d{9,})', '\1', 'g')
+  ) STORED,
   PRIMARY KEY (account_id, code_key)
 );
 CREATE INDEX bin_labels_sku ON bin_labels (account_id, sku);
-CREATE INDEX bin_labels_location ON bin_labels (account_id, location, code_key);
+CREATE INDEX bin_labels_location ON bin_labels (account_id, location_key, code_key);
 
 -- Generated codes are never reused, so the sticker of a deleted label cannot order another part.
 CREATE SEQUENCE bin_label_numbers START 10001;

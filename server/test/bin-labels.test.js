@@ -74,6 +74,18 @@ test('the list is filtered by every word of q', async () => {
   assert.deepEqual(listCodes(await getData(buyer, '/bin-labels?q=paint+glove')), ['G1']);
 });
 
+test('the list sorts the numbers in locations by value', async () => {
+  const buyer = await keyway.addUser();
+  const expectedLocations = ['Aisle 2, bin 9', 'aisle 2, bin 011', 'Aisle 10, bin 1'];
+  for (const location of expectedLocations.toReversed())
+    await addBinLabel(keyway, buyer, { location });
+  const { items } = await getData(buyer, '/bin-labels');
+  assert.deepEqual(
+    items.map(({ location }) => location),
+    expectedLocations,
+  );
+});
+
 test('paging returns each label once', async () => {
   const admin = await keyway.addUser({ role: 'admin' });
   const { sku } = await keyway.addProduct();

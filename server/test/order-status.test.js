@@ -102,7 +102,7 @@ describe('status mail', () => {
   test('cancelled contains the reason', async () => {
     const { buyer, order } = await createOrder();
     await cancelOrder(keyway.db, order.number, { reason: 'Duplicate order.' });
-    assert.match((await keyway.inbox.take(buyer.email, /cancelled/)).text, /Duplicate order\./);
+    assert.match((await keyway.inbox.take(buyer.email, /canceled/)).text, /Duplicate order\./);
   });
 
   test('is sent only while notifyOrders is true', async () => {

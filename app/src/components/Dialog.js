@@ -1,18 +1,20 @@
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Colors, Elevation, Radius, Space } from '../constants/theme';
+import useFocusReturn from '../hooks/useFocusReturn';
 import useIsDesktop from '../hooks/useIsDesktop';
 import IconButton from './IconButton';
 import Row from './Row';
 import Text from './Text';
 
 /**
- * A sheet on a phone and a centred dialog on the desktop; render it only while it is open. It holds
+ * A sheet on a phone and a centered dialog on the desktop; render it only while it is open. It holds
  * the focus. `footer` holds its buttons. While `dirty`, a stray tap beside it does not close it.
  */
 export default function Dialog({ title, onClose, dirty, footer, children }) {
   const isDesktop = useIsDesktop();
   const insets = useSafeAreaInsets();
+  useFocusReturn();
   return (
     <Modal
       transparent
@@ -24,7 +26,7 @@ export default function Dialog({ title, onClose, dirty, footer, children }) {
     >
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.scrim, { paddingTop: insets.top + Space.lg }, isDesktop && styles.centred]}
+        style={[styles.scrim, { paddingTop: insets.top + Space.lg }, isDesktop && styles.centered]}
       >
         <View
           style={StyleSheet.absoluteFill}
@@ -54,7 +56,7 @@ export default function Dialog({ title, onClose, dirty, footer, children }) {
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: Colors.scrim },
-  centred: { justifyContent: 'center', alignItems: 'center' },
+  centered: { justifyContent: 'center', alignItems: 'center' },
   panel: {
     flexShrink: 1,
     backgroundColor: Colors.card,

@@ -1,18 +1,10 @@
 import { StyleSheet } from 'react-native';
 import { formatCount, formatMoney } from '@keyway/rules/format';
-import useIsDesktop from '../hooks/useIsDesktop';
+import { LINE_COLUMNS, READ_ONLY_COLUMNS, TOTAL_COLUMN } from '../constants/columns';
 import IconButton from './IconButton';
-import { TABLE_FROM } from './ProductRow';
 import Row from './Row';
 import Stepper from './Stepper';
 import Text from './Text';
-
-export const LINE_COLUMNS = [
-  { title: 'Quantity', width: 198 },
-  { title: 'Total', width: 104, right: true },
-];
-
-export const READ_ONLY_COLUMNS = [{ title: 'Quantity', width: 80 }, LINE_COLUMNS[1]];
 
 /** The `controls` of a ProductRow in a cart, list or quote: quantity, remove button and line total. */
 export default function LineControls({
@@ -24,7 +16,6 @@ export default function LineControls({
   onChangeQty,
   onRemove,
 }) {
-  const isTable = useIsDesktop(TABLE_FROM);
   return (
     <>
       <Row gap="xs" spread style={isEditable ? styles.quantity : styles.readOnlyQuantity}>
@@ -49,11 +40,7 @@ export default function LineControls({
           />
         )}
       </Row>
-      <Text
-        variant="heading"
-        color={product.discontinued ? 'quiet' : 'text'}
-        style={[styles.total, isTable && styles.totalColumn]}
-      >
+      <Text variant="heading" color={product.discontinued ? 'quiet' : 'text'} style={styles.total}>
         {formatMoney(qty * unitPriceCents)}
       </Text>
     </>
@@ -63,6 +50,5 @@ export default function LineControls({
 const styles = StyleSheet.create({
   quantity: { width: LINE_COLUMNS[0].width },
   readOnlyQuantity: { minWidth: READ_ONLY_COLUMNS[0].width },
-  total: { flexGrow: 1, textAlign: 'right' },
-  totalColumn: { minWidth: LINE_COLUMNS[1].width },
+  total: { flexGrow: 1, minWidth: TOTAL_COLUMN.width, textAlign: 'right' },
 });

@@ -1,27 +1,30 @@
 import { StyleSheet } from 'react-native';
+import { PRICE_COLUMN } from '../constants/columns';
 import { Colors } from '../constants/theme';
-import useIsDesktop from '../hooks/useIsDesktop';
-import { PRICE_COLUMN, TABLE_FROM } from './ProductRow';
+import useRowLayout from '../hooks/useRowLayout';
 import Row from './Row';
 import Text from './Text';
 
-const heading = (title, style) => (
-  <Text key={title} variant="tiny" color="quiet" style={style}>
-    {title}
-  </Text>
-);
+function ColumnTitle({ title, width, isRightAligned, style }) {
+  return (
+    <Text variant="tiny" color="quiet" style={[{ width }, isRightAligned && styles.right, style]}>
+      {title}
+    </Text>
+  );
+}
 
-/** Column headings over ProductRows, where those are a table. `columns` are `{ title, width, right? }`, one a control. */
+/** The column titles over ProductRows that have the same `columns`, where those form a table. */
 export default function LinesHeading({ columns }) {
-  if (!useIsDesktop(TABLE_FROM)) return null;
+  const { isTable, hasPriceColumn } = useRowLayout(columns);
+  if (!isTable) return null;
   return (
     <Row gap="md" style={styles.heading} aria-hidden>
-      {heading('Item', styles.item)}
-      {heading('Price', { width: PRICE_COLUMN })}
+      <ColumnTitle title="Item" style={styles.item} />
+      {hasPriceColumn && <ColumnTitle {...PRICE_COLUMN} />}
       <Row>
-        {columns.map(({ title, width, right }) =>
-          heading(title, { width, textAlign: right ? 'right' : 'left' }),
-        )}
+        {columns.map((column) => (
+          <ColumnTitle key={column.title} {...column} />
+        ))}
       </Row>
     </Row>
   );
@@ -30,4 +33,5 @@ export default function LinesHeading({ columns }) {
 const styles = StyleSheet.create({
   heading: { padding: 12, borderBottomWidth: 1, borderColor: Colors.border },
   item: { flex: 1 },
+  right: { textAlign: 'right' },
 });

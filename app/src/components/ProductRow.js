@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
+import { ADD_BUTTON_COLUMNS, LINE_COLUMNS, PRICE_COLUMN } from '../constants/columns';
 import { Radius, Space } from '../constants/theme';
-import useIsDesktop from '../hooks/useIsDesktop';
 import useProductLink from '../hooks/useProductLink';
+import useRowLayout from '../hooks/useRowLayout';
 import AddButton from './AddButton';
 import Column from './Column';
 import PartNumbers from './PartNumbers';
@@ -12,14 +13,10 @@ import StockLevel from './StockLevel';
 import Text from './Text';
 import Touchable from './Touchable';
 
-/** From this window width a row has room for columns, also beside filters or a summary. */
-export const TABLE_FROM = 1360;
-export const PRICE_COLUMN = 176;
-
 /**
- * The one way that a product is listed. It opens the product, and has an add button unless
- * `controls` (a stepper, a total; null for none) takes its place. `leading` is for a checkbox, `note`
- * is a line of text or an element under the name, and `qty` is what the stock is held against.
+ * The row for a product in any list. It links to the product, and has an add button unless `controls`
+ * (null for none) replaces it; `columns` gives their widths. `leading` is for a checkbox, `note` is
+ * text or an element under the name, and `qty` is the quantity that stock is compared with.
  */
 export default function ProductRow({
   product,
@@ -28,9 +25,10 @@ export default function ProductRow({
   leading,
   note,
   controls,
+  columns = controls === undefined ? ADD_BUTTON_COLUMNS : LINE_COLUMNS,
   hideStock,
 }) {
-  const isTable = useIsDesktop(TABLE_FROM);
+  const { isTable, hasPriceColumn } = useRowLayout(columns);
   const link = useProductLink(product);
   const price = <Price product={product} priceCents={priceCents} />;
 
@@ -47,7 +45,7 @@ export default function ProductRow({
                   {product.name}
                 </Text>
                 <PartNumbers product={product} />
-                {!isTable && price}
+                {!hasPriceColumn && price}
                 {!hideStock && <StockLevel product={product} wanted={qty} />}
                 {typeof note === 'string' ? (
                   <Text variant="small" color="brand">
@@ -60,7 +58,7 @@ export default function ProductRow({
             </>
           )}
         </Touchable>
-        {isTable && <View style={styles.price}>{price}</View>}
+        {hasPriceColumn && <View style={styles.price}>{price}</View>}
         {controls === undefined && (
           <View style={styles.add}>
             <AddButton product={product} />
@@ -83,6 +81,6 @@ const styles = StyleSheet.create({
   link: { flex: 1, flexDirection: 'row', gap: 12, borderRadius: Radius.sm },
   linkInTable: { alignItems: 'center' },
   facts: { gap: 2 },
-  price: { width: PRICE_COLUMN },
-  add: { minWidth: 76 },
+  price: { width: PRICE_COLUMN.width },
+  add: { minWidth: ADD_BUTTON_COLUMNS[0].width },
 });

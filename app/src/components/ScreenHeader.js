@@ -2,6 +2,7 @@ import { useNavigation, useNavigationState, useRoute } from '@react-navigation/n
 import { StyleSheet } from 'react-native';
 import { Space } from '../constants/theme';
 import useIsDesktop from '../hooks/useIsDesktop';
+import { isTopLevelRoute } from '../navigation/railGroups';
 import Column from './Column';
 import IconButton from './IconButton';
 import Row from './Row';
@@ -10,13 +11,14 @@ import Text from './Text';
 /** A screen's title between its back button and its actions. `content` takes the title's place. */
 export default function ScreenHeader({ title, subtitle, content, actions }) {
   const navigation = useNavigation();
-  const { key } = useRoute();
+  const route = useRoute();
   const isDesktop = useIsDesktop();
-  const canGoBack = useNavigationState(({ routes }) => routes[0].key !== key);
+  const canGoBack = useNavigationState(({ routes }) => routes[0].key !== route.key);
+  const hasBackButton = canGoBack && !(isDesktop && isTopLevelRoute(route));
 
   return (
     <Row gap={isDesktop ? 'sm' : 'xs'} style={styles.header}>
-      {canGoBack && (
+      {hasBackButton && (
         <IconButton
           icon="arrow-back"
           color="text"

@@ -1,24 +1,37 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Size, Space } from '../constants/theme';
+import { Space } from '../constants/theme';
+import { ContentWidthContext } from '../hooks/useRowLayout';
 
-const panel = (content, width) =>
-  content && (
+function Panel({ width, children }) {
+  if (!children) return null;
+  return (
     <ScrollView
       style={[styles.panel, { width }]}
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
     >
-      {content}
+      {children}
     </ScrollView>
   );
+}
 
-/** The desktop's columns: filters in `sidebar` and a summary in `aside` stay put while the middle scrolls. */
-export default function SidePanels({ sidebar, aside, style, children }) {
+/** The desktop's columns. `sidebar` and `aside` scroll separately from the main column. */
+export default function SidePanels({
+  sidebar,
+  aside,
+  sidebarWidth,
+  asideWidth,
+  contentWidth,
+  style,
+  children,
+}) {
   return (
     <View style={[styles.columns, style]}>
-      {panel(sidebar, Size.rail + Space.lg)}
-      <View style={styles.middle}>{children}</View>
-      {panel(aside, Size.aside)}
+      <Panel width={sidebarWidth}>{sidebar}</Panel>
+      <View style={styles.middle}>
+        <ContentWidthContext value={contentWidth}>{children}</ContentWidthContext>
+      </View>
+      <Panel width={asideWidth}>{aside}</Panel>
     </View>
   );
 }
@@ -26,6 +39,6 @@ export default function SidePanels({ sidebar, aside, style, children }) {
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row', gap: Space.lg },
   middle: { flex: 1 },
-  panel: { flexGrow: 0, flexShrink: 0, maxWidth: '40%' },
+  panel: { flexGrow: 0, flexShrink: 0 },
   content: { paddingVertical: Space.md, gap: Space.md },
 });

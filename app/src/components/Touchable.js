@@ -1,14 +1,13 @@
 import { Pressable, StyleSheet } from 'react-native';
 import { Colors } from '../constants/theme';
 import usePressAfterCommit from '../hooks/usePressAfterCommit';
+import { getPlatformPressProps } from './pressProps';
 
-// In a browser, only a button answers to the space bar by itself.
-const TOGGLES = ['checkbox', 'radio', 'switch', 'tab'];
-
-/** The base of all that can be pressed. It shows a press, and takes `hoverStyle` under a pointer. */
+/** The base of every pressable control. `hoverStyle` applies under a pointer; `href` is a link's URL. */
 export default function Touchable({
   role = 'button',
   label,
+  href,
   style,
   hoverStyle = styles.hovered,
   onPress,
@@ -16,23 +15,24 @@ export default function Touchable({
   ...props
 }) {
   const pressProps = usePressAfterCommit({ onPress, onPressIn });
+  const platformProps = getPlatformPressProps({
+    role,
+    href,
+    disabled: props.disabled,
+    onPress: pressProps.onPress,
+  });
 
-  function onKeyDown(event) {
-    if (event.key !== ' ' || props.disabled) return;
-    event.preventDefault();
-    onPress();
-  }
   return (
     <Pressable
       role={role}
       aria-label={label}
-      onKeyDown={TOGGLES.includes(role) ? onKeyDown : undefined}
       style={({ hovered, pressed }) => [
         style,
         hovered && !props.disabled && hoverStyle,
         pressed && styles.pressed,
       ]}
       {...pressProps}
+      {...platformProps}
       {...props}
     />
   );

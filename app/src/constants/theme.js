@@ -22,7 +22,7 @@ export const Colors = {
   scrim: 'rgba(20, 32, 43, 0.55)',
 };
 
-/** What pills, notices and icon tiles are coloured by. */
+/** What pills, notices and icon tiles are colored by. */
 export const Tones = {
   brand: { ink: Colors.brand, tint: Colors.brandTint },
   deal: { ink: Colors.deal, tint: Colors.dealTint },
@@ -53,7 +53,10 @@ export const Size = {
   /** The smallest thing that a gloved thumb hits. */
   touch: 48,
   desktopFrom: 900,
+  /** From this window width, grids and tables have their full number of columns. */
+  wideFrom: 1360,
   rail: 232,
+  sidebar: 256,
   aside: 340,
   narrowPage: 720,
   page: 1200,

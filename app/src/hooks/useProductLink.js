@@ -17,6 +17,7 @@ export default function useProductLink(product) {
   const go = useGo();
   return {
     role: 'link',
+    href: productPath(product.sku),
     onPressIn: () =>
       queryClient.prefetchQuery({ ...apiQuery(productPath(product.sku)), staleTime: 5000 }),
     onPress: () => {

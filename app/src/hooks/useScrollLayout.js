@@ -1,15 +1,31 @@
+import { useWindowDimensions } from 'react-native';
+import { Size, Space } from '../constants/theme';
 import useIsDesktop from './useIsDesktop';
 import usePageStyle from './usePageStyle';
 import usePullToRefresh from './usePullToRefresh';
-import { Space } from '../constants/theme';
 
-/** What Screen and ListScreen share: props for their SidePanels and scroller, and what goes at its end. */
+const MAX_PANEL_FRACTION = 0.4;
+
+/** Divides `pageWidth` between the main column and whichever of `sidebar` and `aside` are given. */
+function calculateColumnWidths(pageWidth, { sidebar, aside }) {
+  const sidebarWidth = Math.min(Size.sidebar, pageWidth * MAX_PANEL_FRACTION);
+  const asideWidth = Math.min(Size.aside, pageWidth * MAX_PANEL_FRACTION);
+  let contentWidth = pageWidth;
+  if (sidebar) contentWidth -= sidebarWidth + Space.lg;
+  if (aside) contentWidth -= asideWidth + Space.lg;
+  return { sidebarWidth, asideWidth, contentWidth };
+}
+
+/** Returns the props of a screen's SidePanels and scroller, and `below`, the aside on a phone. */
 export default function useScrollLayout({ narrow, sidebar, aside, onRefresh }) {
   const isDesktop = useIsDesktop();
   const page = usePageStyle(narrow);
   const inColumns = isDesktop && Boolean(sidebar || aside);
+  const panels = inColumns ? { sidebar, aside, style: page } : {};
+  const availableWidth = useWindowDimensions().width - (isDesktop ? Size.rail : 0);
+  const pageWidth = Math.min(availableWidth, page.maxWidth) - 2 * page.paddingHorizontal;
   return {
-    panels: inColumns ? { sidebar, aside, style: page } : {},
+    panels: { ...panels, ...calculateColumnWidths(pageWidth, panels) },
     below: isDesktop ? null : aside,
     scroller: {
       keyboardShouldPersistTaps: 'handled',

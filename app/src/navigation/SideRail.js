@@ -5,45 +5,32 @@ import Touchable from '../components/Touchable';
 import { Colors, Radius, Size, Space } from '../constants/theme';
 import useGo from '../hooks/useGo';
 import { useUser } from '../stores/session';
-
-const GROUPS = [
-  [
-    { name: 'Home', title: 'Home', icon: 'home' },
-    { name: 'Categories', title: 'Categories', icon: 'grid' },
-    { name: 'RepairParts', title: 'Repair parts', icon: 'construct' },
-  ],
-  [
-    { name: 'QuickOrder', title: 'Quick order', icon: 'flash' },
-    { name: 'Frequent', title: 'Frequently purchased', icon: 'repeat' },
-    { name: 'Lists', title: 'Lists', icon: 'list' },
-    { name: 'Scan', title: 'Scan', icon: 'barcode' },
-    { name: 'BinLabels', title: 'Bin labels', icon: 'pricetags' },
-  ],
-  [
-    { name: 'Quotes', title: 'Quotes', icon: 'document-text' },
-    { name: 'Orders', title: 'Orders', icon: 'cube' },
-    { name: 'Approvals', title: 'Approvals', icon: 'checkmark-done-circle', role: 'admin' },
-    { name: 'Spend', title: 'Spend', icon: 'bar-chart', role: 'admin' },
-  ],
-  [
-    { name: 'Account', title: 'Account', icon: 'person-circle' },
-    { name: 'Support', title: 'Contact support', icon: 'help-buoy' },
-  ],
-];
+import { RAIL_GROUPS } from './railGroups';
+import { SCREENS, getScreenPath } from './screens';
 
 function RailLink({ entry: { name, title, icon }, route }) {
   const go = useGo();
-  const current = route?.name === name;
+  const isCurrentPage = route?.name === name;
+  const isHighlighted = isCurrentPage || SCREENS[route?.name]?.parent === name;
+
+  function handlePress() {
+    if (!isCurrentPage || route.params) go(name);
+  }
+
   return (
     <Touchable
       role="link"
-      aria-current={current ? 'page' : undefined}
-      onPress={() => (!current || route.params) && go(name)}
-      style={[styles.link, current && styles.current]}
-      hoverStyle={current ? null : undefined}
+      href={getScreenPath(name)}
+      aria-current={isCurrentPage ? 'page' : undefined}
+      onPress={handlePress}
+      style={[styles.link, isHighlighted && styles.current]}
+      hoverStyle={isHighlighted ? null : undefined}
     >
-      <Icon name={current ? icon : `${icon}-outline`} color={current ? 'brand' : 'quiet'} />
-      <Text strong={current} color={current ? 'brand' : 'text'}>
+      <Icon
+        name={isHighlighted ? icon : `${icon}-outline`}
+        color={isHighlighted ? 'brand' : 'quiet'}
+      />
+      <Text strong={isHighlighted} color={isHighlighted ? 'brand' : 'text'}>
         {title}
       </Text>
     </Touchable>
@@ -54,7 +41,7 @@ export default function SideRail({ route }) {
   const user = useUser();
   return (
     <ScrollView role="navigation" aria-label="Main" style={styles.rail}>
-      {GROUPS.map((group, index) => (
+      {RAIL_GROUPS.map((group, index) => (
         <View key={group[0].name} style={[styles.group, index > 0 && styles.ruled]}>
           {group
             .filter(({ role }) => !role || role === user.role)

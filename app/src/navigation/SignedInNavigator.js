@@ -1,7 +1,7 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
-import { Platform } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { plural } from '@keyway/rules/format';
 import Icon from '../components/Icon';
@@ -24,7 +24,9 @@ const TAB_BAR_HEIGHT = 58;
 const linking = linkingFor(SCREENS, (route) => {
   if (!route) return undefined;
   const tab = isTab(route.name) ? route.name : (SCREENS[route.name].tab ?? 'Home');
-  const routes = route.name === tab ? [route] : [{ name: tab }, route];
+  const ancestorNames = new Set([tab, SCREENS[route.name].parent ?? tab]);
+  ancestorNames.delete(route.name);
+  const routes = [...Array.from(ancestorNames, (name) => ({ name })), route];
   return { routes: [{ name: stackOf(tab), state: { index: routes.length - 1, routes } }] };
 });
 
@@ -55,6 +57,14 @@ const tabOptions = ({ name, icon }, count) => ({
   ),
 });
 
+function renderTabBar(props) {
+  return (
+    <View role="navigation" aria-label="Main">
+      <BottomTabBar {...props} />
+    </View>
+  );
+}
+
 function TabNavigator() {
   const isDesktop = useIsDesktop();
   const { bottom } = useSafeAreaInsets();
@@ -62,7 +72,7 @@ function TabNavigator() {
   return (
     <Tabs.Navigator
       backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
-      tabBar={isDesktop ? () => null : undefined}
+      tabBar={isDesktop ? () => null : renderTabBar}
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: Colors.quiet,

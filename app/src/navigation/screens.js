@@ -1,3 +1,4 @@
+import { getPathFromState } from '@react-navigation/native';
 import account from './areas/account';
 import cart from './areas/cart';
 import catalog from './areas/catalog';
@@ -11,8 +12,9 @@ import scan from './areas/scan';
 import spend from './areas/spend';
 
 /**
- * Every signed-in screen by name, as `{ component, path, tab? }`. Params that the path does not name
- * go in the address's query, so they must be text. A link opens the screen in `tab`, or else in Home.
+ * Every signed-in screen by name, as `{ component, path, tab?, parent? }`. Params that `path` does not
+ * name go in the URL's query, so they must be strings. A deep link opens the screen in `tab`, or else
+ * in Home, and going back from it leads to the screen named `parent`.
  */
 export const SCREENS = {
   ...home,
@@ -27,3 +29,7 @@ export const SCREENS = {
   ...purchasing,
   ...spend,
 };
+
+export function getScreenPath(name) {
+  return getPathFromState({ routes: [{ name }] }, { screens: { [name]: SCREENS[name].path } });
+}

@@ -23,6 +23,14 @@ export function usePendingScanCount() {
   );
 }
 
+/** Returns the number of tally lines and distinct unresolved codes, none of which is in the cart. */
+export function useUnsentScanCount() {
+  return useScanTally(({ lines, unresolved }) => {
+    const unresolvedCodes = new Set(unresolved.map(({ code }) => code));
+    return lines.length + unresolvedCodes.size;
+  });
+}
+
 /** Scans are summed in `requestedQty` and rounded to whole packs once. */
 export const roundLineQty = ({ requestedQty, product }) =>
   roundToPack(requestedQty, product.packQty);

@@ -56,7 +56,7 @@ async function runDeliverOrder({ db }, orderNumber) {
 async function runCancelOrder({ db }, orderNumber, { reason }) {
   const { cancelOrder } = require('../../services/orders/status');
   const order = await cancelOrder(db, orderNumber, { reason });
-  console.log(`Order ${orderNumber} is cancelled.`);
+  console.log(`Order ${orderNumber} is canceled.`);
   if (order.payment?.status === 'refund_due') {
     console.log(`A refund of ${formatMoney(order.totalCents)} is queued for the server to send.`);
   }

@@ -23,7 +23,7 @@ function toBinLabel({ code, accountId, sku, defaultQty, location, product }) {
 async function findBinLabels(db, accountId, codes) {
   const rows = await db.all(
     `SELECT ${LABEL_COLUMNS} FROM bin_labels l WHERE account_id = $1 AND code_key = ANY($2)
-     ORDER BY location, code_key`,
+     ORDER BY location_key, code_key`,
     [accountId, codes.map(partKey)],
   );
   return new Map(rows.map((row) => [partKey(row.code), toBinLabel(row)]));
@@ -43,9 +43,9 @@ async function listBinLabels(db, accountId, { q, sku, cursor, pageSize = PAGE_SI
        SELECT *, count(*) OVER () AS total FROM bin_labels
        WHERE account_id = $1 AND ($2::text IS NULL OR sku = $2)
          AND (cardinality($3::text[]) = 0 OR ${buildFilterSql(SEARCHED_COLUMNS, '$3')})
-       ORDER BY location, code_key OFFSET $4 LIMIT $5
+       ORDER BY location_key, code_key OFFSET $4 LIMIT $5
      ) l
-     ORDER BY location, code_key`,
+     ORDER BY location_key, code_key`,
     [accountId, sku, buildFilterPatterns(q), offset, pageSize],
   );
   return buildPage(rows.map(toBinLabel), offset, rows[0]?.total ?? 0);

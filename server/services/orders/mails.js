@@ -88,7 +88,7 @@ const STATUS_MAILS = {
   placed: { predicate: 'is placed', buildParagraphs: describePlacedOrder },
   shipped: { predicate: 'has shipped', buildParagraphs: describeShippedOrder },
   delivered: { predicate: 'was delivered', buildParagraphs: describeDeliveredOrder },
-  cancelled: { predicate: 'was cancelled', buildParagraphs: describeCancelledOrder },
+  cancelled: { predicate: 'was canceled', buildParagraphs: describeCancelledOrder },
 };
 
 /** Mails the buyer about the current status of `order`, if their `notifyOrders` preference is on. */

@@ -64,7 +64,7 @@ async function cancelLockedOrder(tx, order, reason) {
   if (order.payment?.status === 'open') {
     throw conflict(
       'payment_pending',
-      `Order ${order.number} cannot be cancelled until the gateway reports its charge.`,
+      `Order ${order.number} cannot be canceled until the gateway reports its charge.`,
     );
   }
   await tx.run(

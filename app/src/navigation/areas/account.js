@@ -9,11 +9,26 @@ import SupportScreen from '../../screens/support/SupportScreen';
 
 export default {
   Account: { component: AccountScreen, path: 'account' },
-  Profile: { component: ProfileScreen, path: 'account/profile', tab: 'Account' },
-  Password: { component: PasswordScreen, path: 'account/password', tab: 'Account' },
-  Company: { component: CompanyScreen, path: 'account/company', tab: 'Account' },
-  Addresses: { component: AddressesScreen, path: 'account/addresses', tab: 'Account' },
-  Preferences: { component: PreferencesScreen, path: 'account/preferences', tab: 'Account' },
-  Members: { component: MembersScreen, path: 'account/members', tab: 'Account' },
+  Profile: { component: ProfileScreen, path: 'account/profile', tab: 'Account', parent: 'Account' },
+  Password: {
+    component: PasswordScreen,
+    path: 'account/password',
+    tab: 'Account',
+    parent: 'Account',
+  },
+  Company: { component: CompanyScreen, path: 'account/company', tab: 'Account', parent: 'Account' },
+  Addresses: {
+    component: AddressesScreen,
+    path: 'account/addresses',
+    tab: 'Account',
+    parent: 'Account',
+  },
+  Preferences: {
+    component: PreferencesScreen,
+    path: 'account/preferences',
+    tab: 'Account',
+    parent: 'Account',
+  },
+  Members: { component: MembersScreen, path: 'account/members', tab: 'Account', parent: 'Account' },
   Support: { component: SupportScreen, path: 'support', tab: 'Account' },
 };

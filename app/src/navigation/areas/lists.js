@@ -3,5 +3,5 @@ import SavedListScreen from '../../screens/lists/SavedListScreen';
 
 export default {
   Lists: { component: ListsScreen, path: 'lists' },
-  List: { component: SavedListScreen, path: 'lists/:id' },
+  List: { component: SavedListScreen, path: 'lists/:id', parent: 'Lists' },
 };

@@ -12,10 +12,11 @@ export default {
     tab: 'Cart',
   },
   Orders: { component: OrdersScreen, path: 'orders', tab: 'Account' },
-  Order: { component: OrderScreen, path: 'orders/:id', tab: 'Account' },
+  Order: { component: OrderScreen, path: 'orders/:id', tab: 'Account', parent: 'Orders' },
   PaymentMethods: {
     component: PaymentMethodsScreen,
     path: 'account/payment-methods',
     tab: 'Account',
+    parent: 'Account',
   },
 };

@@ -3,5 +3,5 @@ import QuotesScreen from '../../screens/quotes/QuotesScreen';
 
 export default {
   Quotes: { component: QuotesScreen, path: 'quotes' },
-  Quote: { component: QuoteScreen, path: 'quotes/:id' },
+  Quote: { component: QuoteScreen, path: 'quotes/:id', parent: 'Quotes' },
 };

@@ -7,5 +7,10 @@ export default {
   Scan: { component: ScanScreen, path: 'scan' },
   QuickOrder: { component: QuickOrderScreen, path: 'quick-order' },
   BinLabels: { component: BinLabelsScreen, path: 'bin-labels', tab: 'Scan' },
-  PartNumbers: { component: PartNumbersScreen, path: 'part-numbers', tab: 'Account' },
+  PartNumbers: {
+    component: PartNumbersScreen,
+    path: 'part-numbers',
+    tab: 'Account',
+    parent: 'Account',
+  },
 };

@@ -28,7 +28,7 @@ export default function PreferencesScreen() {
           <SwitchRow
             icon="cube-outline"
             title="Orders"
-            detail="Placed, shipped, delivered or cancelled"
+            detail="Placed, shipped, delivered or canceled"
             value={prefs.notifyOrders}
             onChange={(notifyOrders) => save.mutate({ notifyOrders })}
           />

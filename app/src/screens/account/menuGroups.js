@@ -32,7 +32,7 @@ export const PURCHASING_GROUP = {
       screen: 'PartNumbers',
       icon: 'swap-horizontal-outline',
       title: 'Your part numbers',
-      detail: "Order by your company's own numbers",
+      detail: 'Order by your company’s own numbers',
     },
   ],
 };

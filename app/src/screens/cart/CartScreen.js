@@ -5,7 +5,6 @@ import { plural } from '@keyway/rules/format';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
-import { LINE_COLUMNS } from '../../components/LineControls';
 import LinesHeading from '../../components/LinesHeading';
 import ListScreen from '../../components/ListScreen';
 import QueryState from '../../components/QueryState';
@@ -13,14 +12,17 @@ import Row from '../../components/Row';
 import Text from '../../components/Text';
 import TotalBar from '../../components/TotalBar';
 import Totals from '../../components/Totals';
+import { LINE_COLUMNS } from '../../constants/columns';
 import useGo from '../../hooks/useGo';
 import useIsDesktop from '../../hooks/useIsDesktop';
 import useOnline from '../../hooks/useOnline';
 import { refreshCart, useCart } from '../../stores/cart';
 import { removeLines } from '../../stores/cartActions';
 import { confirm } from '../../stores/confirm';
+import { useUnsentScanCount } from '../../stores/scanTally';
 import AddToListButton from '../lists/AddToListButton';
 import AddToQuoteButton from '../quotes/AddToQuoteButton';
+import UnsentScansNotice from '../scan/UnsentScansNotice';
 import CartLine from './CartLine';
 
 function EmptyCart() {
@@ -54,6 +56,7 @@ export default function CartScreen() {
   const lines = useCart((cart) => cart.lines);
   const totals = useCart((cart) => cart.totals);
   const loaded = useCart((cart) => cart.loaded);
+  const unsentScanCount = useUnsentScanCount();
   const refresh = useQuery({
     queryKey: ['cart'],
     queryFn: () => refreshCart({ force: true }).then(() => null),
@@ -95,6 +98,7 @@ export default function CartScreen() {
           <Button title="Empty cart" variant="plain" size="sm" onPress={() => emptyCart(lines)} />
         )
       }
+      top={unsentScanCount > 0 && <UnsentScansNotice count={unsentScanCount} />}
       items={lines}
       keyOf={lineKey}
       heading={<LinesHeading columns={LINE_COLUMNS} />}

@@ -46,7 +46,7 @@ export default function CartProblemActions({ problem: { kind, line, suggestedQty
       )}
       {['quote_expired', 'quote_ordered'].includes(kind) && (
         <ActionButton
-          title="Use today's price"
+          title="Use today’s price"
           onPress={() => replaceWithRegularLine(line, addChangeId)}
         />
       )}

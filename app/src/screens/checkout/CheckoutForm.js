@@ -3,7 +3,9 @@ import { Keyboard } from 'react-native';
 import { PO_REQUIRED_MESSAGE } from '@keyway/rules/forms/order';
 import QueryState from '../../components/QueryState';
 import { editCheckoutForm } from '../../stores/checkoutForm';
+import { useUnsentScanCount } from '../../stores/scanTally';
 import OrderLayout from '../orders/OrderLayout';
+import UnsentScansNotice from '../scan/UnsentScansNotice';
 import AddressCard from './AddressCard';
 import ApprovalNeededCard from './ApprovalNeededCard';
 import CartProblemActions from './CartProblemActions';
@@ -20,6 +22,7 @@ export default function CheckoutForm({ checkout, submission }) {
   const poInputRef = useRef(null);
   const [approvalNote, setApprovalNote] = useState('');
   const [hasTriedSubmit, setHasTriedSubmit] = useState(false);
+  const unsentScanCount = useUnsentScanCount();
   const isPoMissing = options?.poRequired && form.poNumber.trim() === '';
 
   useEffect(() => {
@@ -57,6 +60,7 @@ export default function CheckoutForm({ checkout, submission }) {
   const cardProps = { options, form, onChange: handleChange };
   const renderCards = () => (
     <>
+      {unsentScanCount > 0 && <UnsentScansNotice count={unsentScanCount} />}
       <LineProblemsCard {...lineProblems} ActionsComponent={CartProblemActions} />
       <PriceChangesCard priceChanges={priceChanges} onAccept={handleAcceptPrices} />
       {exceededLimit && (

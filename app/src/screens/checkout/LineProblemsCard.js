@@ -7,7 +7,7 @@ import { Colors, Space } from '../../constants/theme';
 import FlaggedLine from './FlaggedLine';
 
 function describeProblem({ kind, qty, availableQty, line: { product } }) {
-  const currentPrice = `Today's price is ${formatMoney(product.priceCents)}.`;
+  const currentPrice = `Today’s price is ${formatMoney(product.priceCents)}.`;
   switch (kind) {
     case 'discontinued':
       return 'No longer available.';

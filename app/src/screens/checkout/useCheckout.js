@@ -5,15 +5,17 @@ import useApiQuery from '../../hooks/useApiQuery';
 import useOnline from '../../hooks/useOnline';
 import { useCart } from '../../stores/cart';
 import { useCheckoutFormValues } from '../../stores/checkoutForm';
+import { usePendingScanCount } from '../../stores/scanTally';
 import { getPaymentPollInterval, isPaymentOpen } from '../orders/paymentState';
 import resolveCheckoutForm from './resolveCheckoutForm';
 import useLineProblems from './useLineProblems';
 import usePriceChanges from './usePriceChanges';
 
 /** Returns why the order cannot be submitted yet, in the buyer's words, or null. */
-function getBlockedReason({ isOnline, isSynced, options, form, needsReview }) {
+function getBlockedReason({ isOnline, isSynced, hasPendingScans, options, form, needsReview }) {
   if (!isOnline) return 'You can place the order once you are back online.';
   if (!isSynced) return 'Saving your latest cart changes…';
+  if (hasPendingScans) return 'Checking your latest scans…';
   if (!options) return null;
   if (isPaymentOpen(options.unpaidOrder)) return 'Your last payment is still being confirmed.';
   if (needsReview) return 'Review the flagged items to continue.';
@@ -49,7 +51,15 @@ export default function useCheckout() {
   const totals = options ? calculateTotals(cart.lines, options, form) : cart.totals;
   const needsReview = lineProblems.hasUnresolved || priceChanges.length > 0;
   const isSynced = cart.synced;
-  const blockedReason = getBlockedReason({ isOnline, isSynced, options, form, needsReview });
+  const hasPendingScans = usePendingScanCount() > 0;
+  const blockedReason = getBlockedReason({
+    isOnline,
+    isSynced,
+    hasPendingScans,
+    options,
+    form,
+    needsReview,
+  });
 
   return {
     cart,

@@ -5,12 +5,11 @@ import Card from '../../components/Card';
 import Column from '../../components/Column';
 import Picture from '../../components/Picture';
 import Price from '../../components/Price';
-import { TABLE_FROM } from '../../components/ProductRow';
 import Section from '../../components/Section';
 import StockLevel from '../../components/StockLevel';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
-import { Radius, Space } from '../../constants/theme';
+import { Radius, Size, Space } from '../../constants/theme';
 import useGo from '../../hooks/useGo';
 import useIsDesktop from '../../hooks/useIsDesktop';
 import useProductLink from '../../hooks/useProductLink';
@@ -43,7 +42,7 @@ function FrequentCard({ item }) {
 
 export default function FrequentPreview({ items }) {
   const go = useGo();
-  const isWide = useIsDesktop(TABLE_FROM);
+  const isWide = useIsDesktop(Size.wideFrom);
   if (items.length === 0) return null;
 
   const seeAllAction = {

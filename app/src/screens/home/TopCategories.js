@@ -3,17 +3,16 @@ import { plural } from '@keyway/rules/format';
 import Card from '../../components/Card';
 import IconTile from '../../components/IconTile';
 import Picture from '../../components/Picture';
-import { TABLE_FROM } from '../../components/ProductRow';
 import Section from '../../components/Section';
 import Text from '../../components/Text';
-import { Space } from '../../constants/theme';
+import { Size, Space } from '../../constants/theme';
 import useGo from '../../hooks/useGo';
 import useIsDesktop from '../../hooks/useIsDesktop';
 import Grid from './Grid';
 
 export default function TopCategories({ categories }) {
   const go = useGo();
-  const isWide = useIsDesktop(TABLE_FROM);
+  const isWide = useIsDesktop(Size.wideFrom);
   if (categories.length === 0) return null;
 
   const seeAllAction = {

@@ -28,7 +28,7 @@ function PaymentNotice({ order }) {
     <Notice
       tone="warning"
       title="Payment pending"
-      message={`${order.payment.failureMessage} The order is cancelled if it is not paid within a day.`}
+      message={`${order.payment.failureMessage} The order is canceled if it is not paid within a day.`}
     />
   );
 }

@@ -4,6 +4,7 @@ import LineControls from '../../components/LineControls';
 import Pill from '../../components/Pill';
 import ProductRow from '../../components/ProductRow';
 import Row from '../../components/Row';
+import { READ_ONLY_COLUMNS } from '../../constants/columns';
 
 /** An order line carries copies of product fields, which take precedence over the current ones. */
 function getProductAsOrdered({ product, name, uom, ownPartNo, listPriceCents }) {
@@ -29,6 +30,7 @@ function OrderLine({ line }) {
       priceCents={unitPriceCents}
       hideStock={!product.discontinued}
       note={badges}
+      columns={READ_ONLY_COLUMNS}
       controls={<LineControls product={product} qty={qty} unitPriceCents={unitPriceCents} />}
     />
   );

@@ -23,7 +23,7 @@ const createStep = (state, title, ...details) => ({
 
 function buildCancellationSteps(order) {
   const steps = [
-    createStep('cancelled', 'Cancelled', formatDate(order.cancelledAt), order.cancelReason),
+    createStep('cancelled', 'Canceled', formatDate(order.cancelledAt), order.cancelReason),
   ];
   if (!order.paymentRef || !order.payment) return steps;
   const refund = `${formatMoney(order.totalCents)} to ${formatCard(order.card)}`;

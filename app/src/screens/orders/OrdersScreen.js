@@ -51,7 +51,7 @@ function NoOrders({ isSearch }) {
     <EmptyState
       icon="cube-outline"
       title="No orders yet"
-      message="Your company's orders show here, ready to track and order again."
+      message="Your company’s orders show here, ready to track and order again."
     >
       <Button title="Browse categories" onPress={() => go('Categories')} />
     </EmptyState>

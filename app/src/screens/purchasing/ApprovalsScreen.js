@@ -38,7 +38,7 @@ export default function ApprovalsScreen() {
   const [status, setStatus] = useState('pending');
   const query = usePagedQuery('/approvals', { status });
   const emptyMessage = isAdmin
-    ? "When an order is over a buyer's spending limit, it comes here for you to approve."
+    ? 'When an order is over a buyer’s spending limit, it comes here for you to approve.'
     : 'When an order is over your spending limit, you ask for approval at checkout and follow it here.';
 
   return (

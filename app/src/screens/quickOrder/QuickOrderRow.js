@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import Column from '../../components/Column';
 import IconButton from '../../components/IconButton';
 import Input from '../../components/Input';
-import { TABLE_FROM } from '../../components/ProductRow';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
 import { KEEP_FOCUS_ON_SUBMIT_PROPS, PART_NUMBER_INPUT_PROPS } from '../../constants/inputs';
@@ -37,7 +36,7 @@ function RowStatus({ row, result, total, isUnreachable }) {
 }
 
 export function QuickOrderHeading() {
-  const isTable = useIsDesktop(TABLE_FROM);
+  const isTable = useIsDesktop(Size.wideFrom);
   return (
     <Row aria-hidden style={styles.row}>
       <Text variant="tiny" color="quiet" style={isTable ? styles.numberColumn : styles.fill}>
@@ -53,7 +52,7 @@ export function QuickOrderHeading() {
 /** `onInputRef(index, input)` receives the part number input; `onNext(index)` follows Enter in the quantity. */
 function QuickOrderRow({ index, onInputRef, onNext, ...statusProps }) {
   const { row } = statusProps;
-  const isTable = useIsDesktop(TABLE_FROM);
+  const isTable = useIsDesktop(Size.wideFrom);
   const qtyInput = useRef(null);
   const status = <RowStatus {...statusProps} />;
 

@@ -4,22 +4,24 @@ import { formatQuoteNumber } from '@keyway/rules/quotes';
 import Card from '../../components/Card';
 import Divider from '../../components/Divider';
 import Fact from '../../components/Fact';
-import LineControls, { LINE_COLUMNS, READ_ONLY_COLUMNS } from '../../components/LineControls';
+import LineControls from '../../components/LineControls';
 import LinesHeading from '../../components/LinesHeading';
 import ListScreen from '../../components/ListScreen';
 import Pill from '../../components/Pill';
 import ProductRow from '../../components/ProductRow';
 import TotalBar from '../../components/TotalBar';
+import { LINE_COLUMNS, READ_ONLY_COLUMNS } from '../../constants/columns';
 import useIsDesktop from '../../hooks/useIsDesktop';
 import { STATUS_STYLES } from './quoteStatus';
 
-function QuoteLine({ line, editor }) {
+function QuoteLine({ line, columns, editor }) {
   const { product, qty, unitPriceCents } = line;
   return (
     <ProductRow
       product={product}
       priceCents={unitPriceCents}
       qty={qty}
+      columns={columns}
       controls={
         <LineControls
           product={product}
@@ -43,6 +45,7 @@ export default function QuoteLayout({ quote, editor, mainAction, actions, ...lis
   const { subtotalCents, savingsCents } = totalsOf(quote.lines);
   const hasLines = quote.lines.length > 0;
   const isPriced = quote.lines.some(({ quotedPriceCents }) => quotedPriceCents !== null);
+  const columns = editor ? LINE_COLUMNS : READ_ONLY_COLUMNS;
   const totalLabel = isPriced ? 'Quoted total' : 'At today’s prices';
 
   const summary = (
@@ -79,10 +82,10 @@ export default function QuoteLayout({ quote, editor, mainAction, actions, ...lis
           {actions}
         </>
       }
-      heading={<LinesHeading columns={editor ? LINE_COLUMNS : READ_ONLY_COLUMNS} />}
+      heading={<LinesHeading columns={columns} />}
       items={quote.lines}
       keyOf={({ sku }) => sku}
-      renderItem={(line) => <QuoteLine line={line} editor={editor} />}
+      renderItem={(line) => <QuoteLine line={line} columns={columns} editor={editor} />}
       aside={hasLines && summary}
       footer={hasLines && !isDesktop && mainAction ? footer : null}
       {...listProps}

@@ -6,7 +6,7 @@ import Chip from '../../components/Chip';
 import ChipBar from '../../components/ChipBar';
 import EmptyState from '../../components/EmptyState';
 import ListScreen from '../../components/ListScreen';
-import { TABLE_FROM } from '../../components/ProductRow';
+import { Size } from '../../constants/theme';
 import useAction from '../../hooks/useAction';
 import useGo from '../../hooks/useGo';
 import useIsDesktop from '../../hooks/useIsDesktop';
@@ -42,7 +42,7 @@ function StatusFilter({ selectedStatus, counts, onChange }) {
 export default function QuotesScreen({ navigation, route }) {
   const go = useGo();
   const isOnline = useOnline();
-  const isTable = useIsDesktop(TABLE_FROM);
+  const isTable = useIsDesktop(Size.wideFrom);
   const RowComponent = isTable ? QuoteTableRow : QuoteRow;
   const status = QUOTE_STATUSES.find((candidate) => candidate === route.params?.status);
   const query = usePagedQuery(

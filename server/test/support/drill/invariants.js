@@ -80,7 +80,7 @@ function checkMail({ inbox }, orders) {
   const cancelledOrders = orders.filter((order) => order.status === 'cancelled');
   const expectedMessages = [
     ...orders.map((order) => toEntry(order, 'is placed')),
-    ...cancelledOrders.map((order) => toEntry(order, 'was cancelled')),
+    ...cancelledOrders.map((order) => toEntry(order, 'was canceled')),
   ];
   const actualMessages = listDistinctMessages(inbox)
     .filter((message) => message.subject.startsWith('Your Keyway order'))

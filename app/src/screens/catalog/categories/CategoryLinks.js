@@ -4,9 +4,8 @@ import Card from '../../../components/Card';
 import Column from '../../../components/Column';
 import MenuRow from '../../../components/MenuRow';
 import Picture from '../../../components/Picture';
-import { TABLE_FROM } from '../../../components/ProductRow';
 import Text from '../../../components/Text';
-import { Space } from '../../../constants/theme';
+import { Size, Space } from '../../../constants/theme';
 import useGo from '../../../hooks/useGo';
 import useIsDesktop from '../../../hooks/useIsDesktop';
 
@@ -17,7 +16,7 @@ import useIsDesktop from '../../../hooks/useIsDesktop';
 export default function CategoryLinks({ categories, isBesideFilters }) {
   const go = useGo();
   const isDesktop = useIsDesktop();
-  const isWide = useIsDesktop(TABLE_FROM);
+  const isWide = useIsDesktop(Size.wideFrom);
   const getLinkProps = ({ id }) => ({ role: 'link', onPress: () => go('Categories', { id }) });
 
   if (!isDesktop) {
