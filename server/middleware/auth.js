@@ -1,18 +1,19 @@
 const { accessTokenReader } = require('../services/access-tokens');
-const { admitCaller } = require('../services/callers');
+const { createCallerAdmitter } = require('../services/callers');
 const { AppError, forbidden } = require('../utils/app-error');
 
 /** Sets `req.user` to `{ id, accountId, role, name, email, sessionId }`, within the rate limit. */
 function requireUser({ db, settings }) {
-  const sessionIdOf = accessTokenReader(settings);
+  const readSessionId = accessTokenReader(settings);
+  const admitCaller = createCallerAdmitter(db);
   return async (req, res, next) => {
     const token = req.headers.authorization?.match(/^Bearer (.+)$/i)?.[1];
-    const sessionId = token && sessionIdOf(token);
-    const caller = sessionId && (await admitCaller(db, sessionId));
+    const sessionId = token && readSessionId(token);
+    const caller = sessionId && (await admitCaller(sessionId));
     if (!caller) throw new AppError(401, 'signed_out', 'Sign in to continue.');
 
-    const { requests, cartTag, ...user } = caller;
-    if (requests > settings.rateLimitPerMinute) {
+    const { requestCount, cartTag, ...user } = caller;
+    if (requestCount > settings.rateLimitPerMinute) {
       throw new AppError(
         429,
         'rate_limited',
