@@ -1,6 +1,7 @@
 const { applyCartChange, lineKey, linesByKey } = require('@keyway/rules/cart');
 const { deliveryFeeFor, deliveryOptionFor } = require('@keyway/rules/delivery');
 const { totalsOf } = require('@keyway/rules/price');
+const { buildDefaultAddressIdSql } = require('./account/addresses');
 const { applyOnce } = require('./applied-changes');
 const { productRowSql, productRowsBySku, toProductRow } = require('./product-rows');
 
@@ -33,17 +34,11 @@ async function loadCart(db, user) {
                       (SELECT expires_at FROM quotes WHERE id = l.quote_id), l.opened_by, l.added_at,
                       (SELECT ${productRowSql('$2')} FROM products p WHERE p.sku = l.sku)
                     ) ORDER BY l.position), '[]')
-             FROM cart_lines l WHERE l.user_id = $1) AS lines
+             FROM cart_lines l WHERE l.user_id = c.user_id) AS lines
      FROM carts c
-     JOIN users u ON u.id = c.user_id
-     JOIN accounts a ON a.id = u.account_id
-     LEFT JOIN LATERAL (
-       SELECT id, postal_code FROM addresses WHERE account_id = $2
-       ORDER BY array_position(
-         ARRAY[(c.checkout ->> 'addressId')::uuid, u.default_address_id, a.default_address_id], id
-       ), created_at
-       LIMIT 1
-     ) address ON true
+     LEFT JOIN addresses address ON address.id = (SELECT coalesce(
+       (SELECT id FROM addresses WHERE id = (c.checkout ->> 'addressId')::uuid AND account_id = $2),
+       ${buildDefaultAddressIdSql('$1', '$2')}))
      WHERE c.user_id = $1`,
     [user.id, user.accountId],
   );

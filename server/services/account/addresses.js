@@ -12,16 +12,18 @@ const listAddresses = (db, accountId) =>
   ]);
 
 /**
- * Returns the default address of `user`, else the account's default, else the account's oldest
- * address. Returns undefined if the account has no address.
+ * SQL for the id of the user's default address, else the account's default, else the account's
+ * oldest address. `userId` and `accountId` are SQL expressions, such as '$1'.
  */
+const buildDefaultAddressIdSql = (userId, accountId) => `coalesce(
+  (SELECT default_address_id FROM users WHERE id = ${userId}),
+  (SELECT default_address_id FROM accounts WHERE id = ${accountId}),
+  (SELECT id FROM addresses WHERE account_id = ${accountId} ORDER BY created_at LIMIT 1))`;
+
+/** Returns the default address of `user`, or undefined if the account has no address. */
 const getDefaultAddress = (db, user) =>
   db.one(
-    `SELECT ${ADDRESS_COLUMNS} FROM addresses
-     WHERE id = coalesce(
-       (SELECT default_address_id FROM users WHERE id = $1),
-       (SELECT default_address_id FROM accounts WHERE id = $2),
-       (SELECT id FROM addresses WHERE account_id = $2 ORDER BY created_at LIMIT 1))`,
+    `SELECT ${ADDRESS_COLUMNS} FROM addresses WHERE id = ${buildDefaultAddressIdSql('$1', '$2')}`,
     [user.id, user.accountId],
   );
 
@@ -105,6 +107,7 @@ function ensureDefaultAddress(tx, accountId) {
 
 module.exports = {
   listAddresses,
+  buildDefaultAddressIdSql,
   getDefaultAddress,
   validateDefaultAddress,
   createAddress,

@@ -1,7 +1,7 @@
 const { deliveryFeeFor, deliveryOptionFor } = require('@keyway/rules/delivery');
 const { partKey } = require('@keyway/rules/part-number');
 const { notFound } = require('../../utils/app-error');
-const { getDefaultAddress } = require('../account/addresses');
+const { buildDefaultAddressIdSql } = require('../account/addresses');
 const { getDeliveryEstimate } = require('../delivery-dates');
 const { pictureUrl, productRowSql, thumbnailUrl, toProductRow } = require('../product-rows');
 const { BREADCRUMBS_SQL } = require('./categories');
@@ -11,15 +11,18 @@ const PRODUCT_SQL = `
          p.gtin, p.image_keys, p.is_repair_part, p.compatible_models,
          (SELECT json_object_agg(key, value ORDER BY array_position(state.spec_names, key), key)
           FROM jsonb_each_text(p.specs), catalog_state state) AS specs,
-         (SELECT ${BREADCRUMBS_SQL} FROM categories c WHERE c.id = p.category_id) AS breadcrumbs
+         (SELECT ${BREADCRUMBS_SQL} FROM categories c WHERE c.id = p.category_id) AS breadcrumbs,
+         (SELECT json_build_object('label', label, 'postalCode', postal_code,
+                                   'nextDayEligible', next_day_eligible(postal_code))
+          FROM addresses WHERE id = ${buildDefaultAddressIdSql('$4', '$1')}) AS address
   FROM products p
   WHERE p.sku_key = $3
   ORDER BY p.sku = $2 DESC
   LIMIT 2`;
 
 /** An exact `sku` wins. One that differs in case, spaces or dashes must match a single product. */
-async function findProduct(db, accountId, sku) {
-  const rows = await db.all(PRODUCT_SQL, [accountId, sku, partKey(sku)]);
+async function findProduct(db, user, sku) {
+  const rows = await db.all(PRODUCT_SQL, [user.accountId, sku, partKey(sku), user.id]);
   return rows.length === 1 ? rows[0] : rows.find((row) => row.sku === sku);
 }
 
@@ -41,7 +44,7 @@ async function findReplacement(db, accountId, { discontinued, replacementSku }) 
   return row ? toProductRow(row.product) : null;
 }
 
-/** The estimate for in-stock units sent to `address`, which is undefined if the account has none. */
+/** The estimate for in-stock units sent to `address`, which is null if the account has none. */
 function buildDelivery(settings, address) {
   const option = deliveryOptionFor(address?.nextDayEligible);
   return {
@@ -55,10 +58,7 @@ function buildDelivery(settings, address) {
 
 /** Returns the product row of `sku`, extended with everything that the product page shows. */
 async function getProduct({ db, settings }, user, sku) {
-  const [row, address] = await Promise.all([
-    findProduct(db, user.accountId, sku),
-    getDefaultAddress(db, user),
-  ]);
+  const row = await findProduct(db, user, sku);
   if (!row) throw notFound('That product');
 
   const product = toProductRow(row.product);
@@ -73,7 +73,7 @@ async function getProduct({ db, settings }, user, sku) {
     isRepairPart: row.isRepairPart,
     compatibleModels: row.compatibleModels,
     replacement: await findReplacement(db, user.accountId, product),
-    delivery: buildDelivery(settings, address),
+    delivery: buildDelivery(settings, row.address),
   };
 }
 

@@ -6,7 +6,7 @@ const { applyOnce } = require('../applied-changes');
 const { lockCart } = require('../cart');
 const { buildLines, saveLines } = require('../lines');
 const { productRowsBySku } = require('../product-rows');
-const { getQuote, lockQuote } = require('./read');
+const { attachLines, getQuote, lockQuote } = require('./read');
 
 const LINES_TABLE = { table: 'quote_lines', parentColumn: 'quote_id' };
 
@@ -71,7 +71,7 @@ function changeDraftLines(db, user, quoteId, changes) {
       return result.outcome;
     });
     await saveLines(tx, LINES_TABLE, quoteId, draft.lines, lines);
-    return { ...(await getQuote(tx, user.accountId, quoteId)), outcomes };
+    return { ...attachLines(draft, lines), outcomes };
   });
 }
 

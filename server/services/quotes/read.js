@@ -15,10 +15,16 @@ const RELEASED_PRICE_SQL = `
 
 const PRODUCT_SQL = `(SELECT ${productRowSql('$1')} FROM products p WHERE p.sku = l.sku)`;
 
-function toQuoteLine([qty, quotedPriceCents, productColumns]) {
-  const product = toProductRow(productColumns);
+function toQuoteLine({ qty, quotedPriceCents = null, product }) {
   const unitPriceCents = quotedPriceCents ?? product.priceCents;
   return { sku: product.sku, qty, quotedPriceCents, unitPriceCents, product };
+}
+
+/** Returns `quote` with the lines and totals of `items`, each `{ qty, quotedPriceCents?, product }`. */
+function attachLines(quote, items) {
+  const lines = items.map(toQuoteLine);
+  const { subtotalCents, savingsCents } = totalsOf(lines);
+  return { ...quote, lines, subtotalCents, savingsCents };
 }
 
 /** The quote with its lines. Until it is priced, the totals use today's catalog prices. */
@@ -33,9 +39,12 @@ async function getQuote(db, accountId, quoteId) {
     [accountId, quoteId],
   );
   if (!quote) throw notFound('That quote');
-  const lines = quote.lines.map(toQuoteLine);
-  const { subtotalCents, savingsCents } = totalsOf(lines);
-  return { ...quote, lines, subtotalCents, savingsCents };
+  const items = quote.lines.map(([qty, quotedPriceCents, productColumns]) => ({
+    qty,
+    quotedPriceCents,
+    product: toProductRow(productColumns),
+  }));
+  return attachLines(quote, items);
 }
 
 /** Locks the quote until `tx` ends, then reads it. */
@@ -85,4 +94,4 @@ async function countQuotesByStatus(db, accountId) {
   return counts;
 }
 
-module.exports = { getQuote, lockQuote, getQuotesPage, countQuotesByStatus };
+module.exports = { attachLines, getQuote, lockQuote, getQuotesPage, countQuotesByStatus };
