@@ -3,7 +3,7 @@ const { toTimestampRange } = require('./period');
 // One statement, so that every breakdown comes from the same snapshot and sums to the same total.
 const SPEND_SQL = `
   WITH period_orders AS MATERIALIZED (
-    SELECT id, user_id, job_name, total_cents, savings_cents,
+    SELECT number, user_id, job_name, total_cents, savings_cents,
            date_trunc('month', placed_at AT TIME ZONE $4) AS month
     FROM orders
     WHERE account_id = $1 AND placed_at >= $2 AND placed_at < $3
@@ -19,9 +19,10 @@ const SPEND_SQL = `
   SELECT 'buyer', (SELECT name FROM users WHERE id = user_id), count(*), sum(total_cents), sum(savings_cents)
   FROM period_orders GROUP BY user_id
   UNION ALL
-  SELECT 'category', department, NULL, sum(qty::bigint * unit_price_cents),
-         sum(qty::bigint * greatest(list_price_cents - unit_price_cents, 0))
-  FROM order_lines WHERE order_id = ANY (ARRAY(SELECT id FROM period_orders)) GROUP BY department
+  SELECT 'category', department, NULL, sum(total_cents), sum(savings_cents)
+  FROM order_department_totals
+  WHERE account_id = $1 AND order_number = ANY (ARRAY(SELECT number FROM period_orders))
+  GROUP BY department
   ORDER BY total_cents DESC, name`;
 
 function sumField(rows, fieldName) {
