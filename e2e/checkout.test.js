@@ -99,7 +99,7 @@ test('an expired quoted line is ordered at the current price @desktop', async ({
   await backdateQuoteExpiry(keyway, quote.id);
   await openAs(buyer, '/checkout');
 
-  await getButton(page, "Use today's price").click();
+  await getButton(page, 'Use today’s price').click();
   await getButton(page, 'Place order').click();
 
   await expect(getConfirmationHeading(page)).toBeVisible();
