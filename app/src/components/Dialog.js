@@ -1,8 +1,10 @@
+import { useEffect } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Colors, Elevation, Radius, Space } from '../constants/theme';
 import useFocusReturn from '../hooks/useFocusReturn';
 import useIsDesktop from '../hooks/useIsDesktop';
+import { KEYBOARD_SCROLL_PROPS, dismissSoftKeyboard } from '../services/keyboard';
 import IconButton from './IconButton';
 import Row from './Row';
 import Text from './Text';
@@ -14,6 +16,8 @@ import Text from './Text';
 export default function Dialog({ title, onClose, dirty, footer, children }) {
   const isDesktop = useIsDesktop();
   const insets = useSafeAreaInsets();
+  // KeyboardAvoidingView does not avoid a keyboard that was open before it mounted.
+  useEffect(() => dismissSoftKeyboard(), []);
   useFocusReturn();
   return (
     <Modal
@@ -26,6 +30,8 @@ export default function Dialog({ title, onClose, dirty, footer, children }) {
     >
       <KeyboardAvoidingView
         behavior="padding"
+        accessibilityViewIsModal
+        onAccessibilityEscape={() => onClose()}
         style={[styles.scrim, { paddingTop: insets.top + Space.lg }, isDesktop && styles.centered]}
       >
         <View
@@ -40,7 +46,7 @@ export default function Dialog({ title, onClose, dirty, footer, children }) {
             </Text>
             <IconButton icon="close" color="quiet" label="Close" onPress={() => onClose()} />
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+          <ScrollView {...KEYBOARD_SCROLL_PROPS} contentContainerStyle={styles.body}>
             {children}
           </ScrollView>
           {footer && (

@@ -1,8 +1,22 @@
 import { Controller } from 'react-hook-form';
+import { Platform } from 'react-native';
 import Input from './Input';
 
-/** An Input bound to a field of a `useRuledForm`. Enter submits the form. */
-export default function Field({ form, name, ...props }) {
+function getEnterKeyProps(form, nextName) {
+  if (!nextName || Platform.OS === 'web') return { onSubmitEditing: form.submit };
+  return {
+    enterKeyHint: 'next',
+    submitBehavior: 'submit',
+    onSubmitEditing: () => form.setFocus(nextName),
+  };
+}
+
+/**
+ * An Input bound to the field `name` of a `useRuledForm`. Enter submits the form, but on a phone it
+ * moves to the field `nextName` if one is given.
+ */
+export default function Field({ form, name, nextName, ...props }) {
+  const enterKeyProps = props.multiline ? {} : getEnterKeyProps(form, nextName);
   return (
     <Controller
       control={form.control}
@@ -13,8 +27,8 @@ export default function Field({ form, name, ...props }) {
           value={field.value ?? ''}
           onChangeText={field.onChange}
           onBlur={field.onBlur}
-          onSubmitEditing={props.multiline ? undefined : form.submit}
           error={fieldState.error?.message}
+          {...enterKeyProps}
           {...props}
         />
       )}

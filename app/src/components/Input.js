@@ -1,9 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { Colors, Fonts, Radius, Size, Space } from '../constants/theme';
+import useAnnouncement from '../hooks/useAnnouncement';
 import Column from './Column';
 import Icon from './Icon';
 import Text from './Text';
+
+const NUMBER_PAD_MODES = ['numeric', 'decimal'];
 
 /** A labelled text field. With `hideLabel`, only a screen reader gets the label. */
 export default function Input({
@@ -20,6 +23,7 @@ export default function Input({
   ...props
 }) {
   const [focused, setFocused] = useState(false);
+  useAnnouncement(error);
   return (
     <Column gap="xs" style={style}>
       {!hideLabel && (
@@ -41,6 +45,8 @@ export default function Input({
           aria-invalid={Boolean(error)}
           placeholderTextColor={Colors.quiet}
           maxFontSizeMultiplier={2}
+          // An iOS number pad has no return key, and gets a toolbar button only if one is named.
+          enterKeyHint={NUMBER_PAD_MODES.includes(props.inputMode) ? 'done' : undefined}
           style={[styles.input, props.multiline && styles.multiline, inputStyle]}
           onFocus={(event) => {
             setFocused(true);

@@ -4,6 +4,7 @@ import { use, useEffect, useRef, useState } from 'react';
 import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Colors, Space } from '../constants/theme';
+import useCommitOnLeave from '../hooks/useCommitOnLeave';
 import useIsDesktop from '../hooks/useIsDesktop';
 import usePageFocus from '../hooks/usePageFocus';
 import usePageStyle from '../hooks/usePageStyle';
@@ -38,13 +39,20 @@ export default function ScreenFrame({
   const aboveTabs = signedIn && !isDesktop;
   const [footerHeight, setFooterHeight] = useState(0);
   const clearance = (footer ? footerHeight : 0) + (aboveTabs ? tabBarHeight : insets.bottom);
+  // On a tablet the frame is below the top bar, which KeyboardAvoidingView cannot measure.
+  const [frameTop, setFrameTop] = useState(0);
   const main = useRef(null);
 
   usePageFocus(main, focused);
+  useCommitOnLeave();
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
   useEffect(() => {
     if (focused) useToast.setState({ clearance });
   }, [focused, clearance]);
+
+  function measureFrameTop() {
+    main.current?.measure((x, y, width, height, pageX, pageY) => setFrameTop(pageY));
+  }
 
   const safeArea = {
     paddingLeft: insets.left,
@@ -52,8 +60,17 @@ export default function ScreenFrame({
     paddingBottom: aboveTabs ? 0 : insets.bottom,
   };
   return (
-    <View ref={main} role="main" style={[styles.frame, safeArea, !focused && styles.away]}>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+    <View
+      ref={main}
+      onLayout={measureFrameTop}
+      role="main"
+      style={[styles.frame, safeArea, !focused && styles.away]}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={frameTop}
+        style={styles.fill}
+      >
         {signedIn && isDesktop && focused && <SyncBanner />}
         <View
           style={[

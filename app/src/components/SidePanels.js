@@ -1,5 +1,6 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Space } from '../constants/theme';
+import { KEYBOARD_SCROLL_PROPS } from '../services/keyboard';
 import { ContentWidthContext } from '../hooks/useRowLayout';
 
 function Panel({ width, children }) {
@@ -8,7 +9,7 @@ function Panel({ width, children }) {
     <ScrollView
       style={[styles.panel, { width }]}
       contentContainerStyle={styles.content}
-      keyboardShouldPersistTaps="handled"
+      {...KEYBOARD_SCROLL_PROPS}
     >
       {children}
     </ScrollView>

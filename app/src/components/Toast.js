@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Colors, Elevation, Radius, Size, Space } from '../constants/theme';
 import useAnnouncement from '../hooks/useAnnouncement';
+import useKeyboardHeight from '../hooks/useKeyboardHeight';
 import { hideToast, useToast } from '../stores/toast';
 import Icon from './Icon';
 import Row from './Row';
@@ -14,6 +15,7 @@ const LONG_MS = 7000;
 /** Shows what `showToast()` said. Touches pass through it, except on its action. */
 export default function Toast() {
   const { toast, clearance } = useToast();
+  const keyboardHeight = useKeyboardHeight();
   useAnnouncement(toast?.message);
   useEffect(() => {
     if (!toast) return undefined;
@@ -30,7 +32,7 @@ export default function Toast() {
   }
 
   return (
-    <View role="status" style={[styles.place, { bottom: clearance + Space.md }]}>
+    <View role="status" style={[styles.place, { bottom: keyboardHeight + clearance + Space.md }]}>
       {toast && (
         <Row style={[styles.toast, toast.tone === 'error' && styles.error]}>
           <Row fill style={styles.message}>

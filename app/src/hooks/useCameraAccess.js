@@ -1,12 +1,14 @@
 import { useCameraPermissions } from 'expo-camera';
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { detectCamera } from '../services/cameraAccess';
 
 function getAccessStatus(hasCamera, permission) {
   if (hasCamera === false) return 'unavailable';
   if (hasCamera === null || permission === null) return 'loading';
-  return permission.status;
+  // Android reports an expired "Only this time" grant as denied, although it will prompt again.
+  const canPrompt = Platform.OS === 'android' && !permission.granted && permission.canAskAgain;
+  return canPrompt ? 'undetermined' : permission.status;
 }
 
 /**

@@ -1,5 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 import { Size, Space } from '../constants/theme';
+import { KEYBOARD_SCROLL_PROPS } from '../services/keyboard';
 import useIsDesktop from './useIsDesktop';
 import usePageStyle from './usePageStyle';
 import usePullToRefresh from './usePullToRefresh';
@@ -28,7 +29,7 @@ export default function useScrollLayout({ narrow, sidebar, aside, onRefresh }) {
     panels: { ...panels, ...calculateColumnWidths(pageWidth, panels) },
     below: isDesktop ? null : aside,
     scroller: {
-      keyboardShouldPersistTaps: 'handled',
+      ...KEYBOARD_SCROLL_PROPS,
       refreshControl: usePullToRefresh(onRefresh),
       contentContainerStyle: [
         !inColumns && page,

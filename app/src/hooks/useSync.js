@@ -39,13 +39,18 @@ function keepInSync() {
   return () => stops.forEach((stop) => stop());
 }
 
-/** Opens what the device holds for this user and keeps it in step. Returns whether it is open. */
+/** Loads the stored data of `userId` and keeps it in sync. Returns whether it has loaded. */
 export default function useSync(userId) {
-  const [open, setOpen] = useState(false);
+  const [{ isLoaded, loadError }, setLoadState] = useState({ isLoaded: false });
   useOtherTabs(userId);
   useEffect(() => {
-    Promise.all([openUserStores(userId), openQueue(userId)]).then(() => setOpen(true));
+    Promise.all([openUserStores(userId), openQueue(userId)]).then(
+      () => setLoadState({ isLoaded: true }),
+      (error) => setLoadState({ isLoaded: false, loadError: error }),
+    );
   }, [userId]);
-  useEffect(() => (open ? keepInSync() : undefined), [open]);
-  return open;
+  useEffect(() => (isLoaded ? keepInSync() : undefined), [isLoaded]);
+  // The CrashBoundary offers a retry.
+  if (loadError) throw loadError;
+  return isLoaded;
 }

@@ -76,6 +76,8 @@ function TabNavigator() {
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: Colors.quiet,
+        // The bar has a fixed height, which would clip scaled labels on Android.
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarStyle: { height: TAB_BAR_HEIGHT + bottom, elevation: 0 },
         tabBarLabelStyle: {

@@ -33,6 +33,7 @@ export default function AddressDialog({ address, onSaved, onClose }) {
       <Field
         form={form}
         name="label"
+        nextName="line1"
         label="Address name"
         placeholder="For example, Main plant"
         autoCapitalize="words"
@@ -40,6 +41,7 @@ export default function AddressDialog({ address, onSaved, onClose }) {
       <Field
         form={form}
         name="line1"
+        nextName="line2"
         label="Street address"
         autoComplete="address-line1"
         autoCapitalize="words"
@@ -47,6 +49,7 @@ export default function AddressDialog({ address, onSaved, onClose }) {
       <Field
         form={form}
         name="line2"
+        nextName="city"
         label="Building, dock or suite (optional)"
         autoComplete="address-line2"
         autoCapitalize="words"
@@ -54,6 +57,7 @@ export default function AddressDialog({ address, onSaved, onClose }) {
       <Field
         form={form}
         name="city"
+        nextName="region"
         label="City"
         textContentType="addressCity"
         autoCapitalize="words"
@@ -62,6 +66,7 @@ export default function AddressDialog({ address, onSaved, onClose }) {
         <Field
           form={form}
           name="region"
+          nextName="postalCode"
           label="State"
           textContentType="addressState"
           autoCapitalize="characters"

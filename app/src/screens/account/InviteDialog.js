@@ -23,7 +23,14 @@ export default function InviteDialog({ onClose }) {
 
   return (
     <FormDialog title="Invite a member" submitTitle="Send invitation" form={form} onClose={onClose}>
-      <Field form={form} name="name" label="Name" autoComplete="off" autoCapitalize="words" />
+      <Field
+        form={form}
+        name="name"
+        nextName="email"
+        label="Name"
+        autoComplete="off"
+        autoCapitalize="words"
+      />
       <EmailField form={form} autoComplete="off" hint="They get a link to choose a password." />
       <RadioGroup
         label="Role"

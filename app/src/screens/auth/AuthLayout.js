@@ -9,6 +9,7 @@ import Text from '../../components/Text';
 import { Colors, Radius, Space } from '../../constants/theme';
 import useIsDesktop from '../../hooks/useIsDesktop';
 import usePageFocus from '../../hooks/usePageFocus';
+import { KEYBOARD_SCROLL_PROPS } from '../../services/keyboard';
 import BrandPanel from './BrandPanel';
 
 /** The frame of every signed-out screen. `hasBackButton` adds a link to the password form. */
@@ -32,7 +33,7 @@ export default function AuthLayout({ title, description, hasBackButton, children
       )}
       <KeyboardAvoidingView behavior="padding" style={styles.formPanel}>
         <ScrollView
-          keyboardShouldPersistTaps="handled"
+          {...KEYBOARD_SCROLL_PROPS}
           contentContainerStyle={[isDesktop && styles.centered, { paddingBottom: insets.bottom }]}
         >
           {!isDesktop && <BrandPanel isCompact />}

@@ -47,6 +47,7 @@ export default function BinLabelDialog({ label, product, initialCode = '', onSav
         <Field
           form={form}
           name="sku"
+          nextName="defaultQty"
           label="Part number"
           hint="A SKU, your own number, a UPC or the maker’s number"
           {...PART_NUMBER_INPUT_PROPS}
@@ -55,6 +56,7 @@ export default function BinLabelDialog({ label, product, initialCode = '', onSav
       <Field
         form={form}
         name="defaultQty"
+        nextName="location"
         label="Quantity per scan"
         hint={packQty > 1 ? `Sold in ${formatCount(packQty)}s` : undefined}
         inputMode="numeric"
@@ -63,6 +65,7 @@ export default function BinLabelDialog({ label, product, initialCode = '', onSav
       <Field
         form={form}
         name="location"
+        nextName={label ? undefined : 'code'}
         label="Location (optional)"
         placeholder="Aisle 3, shelf B"
       />

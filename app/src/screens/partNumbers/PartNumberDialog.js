@@ -40,7 +40,13 @@ export default function PartNumberDialog({ product, onClose }) {
           <ProductSummary product={product} />
         </Row>
       ) : (
-        <Field form={form} name="sku" label="Keyway SKU" {...PART_NUMBER_INPUT_PROPS} />
+        <Field
+          form={form}
+          name="sku"
+          nextName="number"
+          label="Keyway SKU"
+          {...PART_NUMBER_INPUT_PROPS}
+        />
       )}
       <Field
         form={form}

@@ -57,6 +57,7 @@ export default function ApproveDialog({ approval, backorderSkus, onClose }) {
       <Field
         form={form}
         name="poNumber"
+        nextName="note"
         label={account.poRequired ? 'PO number' : 'PO number (optional)'}
         autoCapitalize="characters"
         autoCorrect={false}

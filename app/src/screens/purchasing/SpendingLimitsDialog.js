@@ -38,7 +38,7 @@ export default function SpendingLimitsDialog({ buyer, onClose }) {
       <Text color="quiet">
         Leave a field empty for no limit. With a limit of 0, every order needs approval.
       </Text>
-      <AmountField form={form} name="orderLimit" label="Limit per order" />
+      <AmountField form={form} name="orderLimit" nextName="monthlyLimit" label="Limit per order" />
       <AmountField form={form} name="monthlyLimit" label="Limit per month" />
     </FormDialog>
   );

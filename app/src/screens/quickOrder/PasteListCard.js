@@ -36,7 +36,8 @@ export default function PasteListCard({ onAppended }) {
       const file = await pickFile(CSV_MIME_TYPES);
       if (!file) return;
       if (file.size > MAX_FILE_BYTES) throw new Error('A file can be up to 1 MB.');
-      appendPartList(await file.text());
+      // On iOS, `file.text()` throws for Excel's default CSV encoding, which is not UTF-8.
+      appendPartList(new TextDecoder().decode(await file.arrayBuffer()));
       setErrorMessage(null);
       onAppended();
     } catch (error) {

@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { useCallback, useEffect, useRef } from 'react';
 
 const TICK_MS = 250;
@@ -20,7 +21,8 @@ export default function useRepeatFilter(onCode) {
 
   useEffect(() => {
     const timer = setInterval(() => {
-      tickCount.current += 1;
+      // In the background the camera stops, although the code may still be in front of it.
+      if (focusManager.isFocused()) tickCount.current += 1;
     }, TICK_MS);
     return () => clearInterval(timer);
   }, []);

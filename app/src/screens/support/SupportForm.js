@@ -49,11 +49,24 @@ export default function SupportForm({ isGuest, orderNumber = '' }) {
     <>
       {isGuest ? (
         <>
-          <Field form={form} name="name" label="Name" autoComplete="name" autoCapitalize="words" />
-          <EmailField form={form} />
+          <Field
+            form={form}
+            name="name"
+            nextName="email"
+            label="Name"
+            autoComplete="name"
+            autoCapitalize="words"
+          />
+          <EmailField form={form} nextName="message" />
         </>
       ) : (
-        <Field form={form} name="orderNumber" label="Order number (optional)" inputMode="numeric" />
+        <Field
+          form={form}
+          name="orderNumber"
+          nextName="message"
+          label="Order number (optional)"
+          inputMode="numeric"
+        />
       )}
       <Field form={form} name="message" label="How can we help?" multiline />
       {form.error && <Notice tone="error" message={form.error} />}
