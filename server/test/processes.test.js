@@ -9,6 +9,12 @@ const { importProducts } = require('./support/catalog');
 const { startCluster } = require('./support/cluster');
 const { findJob } = require('./support/jobs');
 const { fillCart, postOrder } = require('./support/orders');
+const {
+  createPhoto,
+  drawPart,
+  importProductsWithImages,
+  searchByPhoto,
+} = require('./support/photos');
 const { createApiClient } = require('./support/records');
 const { getData, searchSkus } = require('./support/search');
 const { spawnServer } = require('./support/server-process');
@@ -125,6 +131,15 @@ describe('two server processes', () => {
     assert.deepEqual(await Promise.all(clients.map(getPrice)), [1000, 1000]);
     await importProducts(cluster, [{ sku: 'P100', listPrice: '12.00' }]);
     assert.deepEqual(await Promise.all(clients.map(getPrice)), [1200, 1200]);
+  });
+
+  test('both find an imported image in their next photo search', async () => {
+    const clients = createClients(await cluster.addUser());
+    const photo = await createPhoto(drawPart('mallet'));
+    const isFound = async (client) => (await searchByPhoto(client, photo)).items[0]?.sku === 'M100';
+    assert.deepEqual(await Promise.all(clients.map(isFound)), [false, false]);
+    await importProductsWithImages(cluster, [{ sku: 'M100', name: 'Mallet', shapeName: 'mallet' }]);
+    assert.deepEqual(await Promise.all(clients.map(isFound)), [true, true]);
   });
 
   test('send each queued mail once', async () => {
