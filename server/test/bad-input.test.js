@@ -1,9 +1,13 @@
 const assert = require('node:assert/strict');
 const { before, describe, test } = require('node:test');
 const fc = require('fast-check');
-const { getRunOptions } = require('./support/bad-input');
+const { text: createTextField } = require('@keyway/rules/fields');
+const { badText, getRunOptions } = require('./support/bad-input');
+const { addBinLabel } = require('./support/crib');
+const { placeOrder } = require('./support/orders');
 const { ROUTES } = require('./support/route-table');
 const {
+  SKU,
   addMarkedAccount,
   importTestCatalog,
   prepareRequest,
@@ -17,7 +21,6 @@ const { sendRequest } = require('./support/route-table/send-request');
 const { useKeywayWithGateway } = require('./support/use-card-gateway');
 
 const RUNS_PER_PATH = 4;
-const MULTIPART_TYPE = 'multipart/form-data; boundary=b';
 const MALFORMED_BODIES = {
   'an empty body': { type: '', content: '' },
   'a JSON array': { type: 'application/json', content: '[1]' },
@@ -25,7 +28,7 @@ const MALFORMED_BODIES = {
   'an unknown charset': { type: 'application/json; charset=x', content: '{}' },
   'multipart without a boundary': { type: 'multipart/form-data', content: 'x' },
   'truncated multipart': {
-    type: MULTIPART_TYPE,
+    type: 'multipart/form-data; boundary=b',
     content: '--b\r\nContent-Disposition: form-data; name="file"; filename="a.csv"\r\n\r\nSKU',
   },
 };
@@ -72,6 +75,21 @@ describe('bad input', () => {
         assert.ok(status < 500, `${route.name} returned ${status} for ${description}`);
       }
     }
+  });
+
+  test('any text that passes validation renders in PDFs and the CSV export', async () => {
+    const admin = await keyway.addUser({ role: 'admin' });
+    const validateText = createTextField('Text', { max: 40 });
+    const acceptedText = badText.filter((text) => validateText(text) === undefined);
+    const property = fc.asyncProperty(fc.noBias(acceptedText), async (text) => {
+      await admin.patch('/account', { companyName: text }).expect(200);
+      const order = await placeOrder(admin, [{ sku: SKU }], { poNumber: text, jobName: text });
+      const { code } = await addBinLabel(keyway, admin, { sku: SKU, location: text });
+      await admin.get(`/orders/${order.id}/pdf`).expect(200);
+      await admin.get('/bin-label-sheets').query({ code }).expect(200);
+    });
+    await fc.assert(property, getRunOptions(5));
+    await admin.get('/orders/export.csv').expect(200);
   });
 
   test('no request has modified Object.prototype', () => {

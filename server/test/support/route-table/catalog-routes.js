@@ -1,3 +1,4 @@
+const { drawPart } = require('../photos');
 const { getData } = require('../search');
 const { SKU } = require('./fixtures');
 
@@ -45,4 +46,9 @@ module.exports = {
   'GET /repair-parts': { prepare: () => ({ query: REPAIR_PART_QUERY }) },
   'GET /repair-parts/models': { prepare: () => ({ query: REPAIR_PART_QUERY }) },
   'GET /repair-parts/manufacturers': { prepare: () => ({ query: { q: 'acme', cursor: 'A' } }) },
+  'POST /image-search': {
+    prepare: async () => ({
+      file: { field: 'photo', name: 'photo.png', content: await drawPart('washer') },
+    }),
+  },
 };
