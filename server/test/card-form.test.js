@@ -1,7 +1,9 @@
 const assert = require('node:assert/strict');
+const { randomUUID } = require('node:crypto');
 const { describe, test } = require('node:test');
 const supertest = require('supertest');
 const { TEST_CARDS } = require('../../dev/card-gateway');
+const { createCardFormLink } = require('../services/payments/card-form-links');
 const { addCard, createCardFormPath, listCards, postCardForm } = require('./support/cards');
 const { placeOrder } = require('./support/orders');
 const { useKeywayWithGateway } = require('./support/use-card-gateway');
@@ -16,6 +18,12 @@ async function openForm(linkFields) {
 }
 
 describe('card form link', () => {
+  test('is expired if its session ended while it was being created', async () => {
+    const user = { sessionId: randomUUID() };
+    const formPath = await createCardFormLink(keyway.db, user, { returnUrl: keyway.url });
+    await postCardForm(keyway, formPath).expect(410);
+  });
+
   test('redirects to returnUrl after saving', async () => {
     const returnUrl = `${keyway.url}/checkout`;
     const { formPath } = await openForm({ returnUrl });

@@ -7,13 +7,17 @@ const MAX_GATEWAY_ATTEMPTS = 5;
 
 const hashToken = (token) => createHash('sha256').update(token).digest();
 
-/** Returns the path of the card form. The link replaces any earlier one of the same session. */
+/**
+ * Returns the path of the card form. The link replaces any earlier one of the same session. If the
+ * session ended during the request, no link is stored, and the form reports it as expired.
+ */
 async function createCardFormLink(db, user, { returnUrl, selectForCheckout }) {
   const token = randomBytes(32).toString('base64url');
   await db.run(
-    `WITH replaced AS (DELETE FROM card_form_links WHERE session_id = $2)
+    `WITH session AS (SELECT id FROM sessions WHERE id = $2 FOR KEY SHARE),
+       replaced AS (DELETE FROM card_form_links WHERE session_id = (SELECT id FROM session))
      INSERT INTO card_form_links (token_hash, session_id, return_url, select_for_checkout, expires_at)
-     VALUES ($1, $2, $3, $4, now() + interval '15 minutes')`,
+     SELECT $1, id, $3, $4, now() + interval '15 minutes' FROM session`,
     [hashToken(token), user.sessionId, returnUrl, Boolean(selectForCheckout)],
   );
   return `/api/card-form?token=${token}`;
