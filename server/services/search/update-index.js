@@ -126,7 +126,7 @@ async function updateSearchIndex(tx, { onProgress, rebuild = false } = {}) {
 
 /** Runs `updateSearchIndex` in a transaction of its own and publishes the result. */
 function publishSearchIndex(db, options) {
-  return db.transaction(async (tx) => {
+  return db.runLongTransaction(async (tx) => {
     const indexedCount = await updateSearchIndex(tx, options);
     await tx.run('UPDATE catalog_state SET version = version + 1');
     return indexedCount;

@@ -1,12 +1,15 @@
 // Chooses among spelling candidates by how often they occur with the rest of the query.
 const { toTermKey } = require('../storage/keys');
+const { calculateEditCost } = require('../text/edit-cost');
+const { UNIT_WORDS } = require('../text/units');
 const { intersectClauses } = require('./clauses');
 const { findSpellingCandidates, scoreCandidate } = require('./spelling');
 
 /** Bounds the work for a long query. */
 const MAX_CHECKED_WORDS = 8;
 const CONTEXT_WEIGHT = 6;
-const FULL_MATCH_BONUS = 1;
+const FULL_MATCH_BONUS = 3;
+const MAX_UNIT_COST = 0.7;
 /** A word that the catalog contains is replaced only by a candidate of at most this cost. */
 const MAX_KNOWN_WORD_COST = 1;
 /** A costlier candidate is accepted only if it occurs with another word of the query. */
@@ -63,6 +66,13 @@ async function correctWord(reader, clause, context) {
   return bestText;
 }
 
+/** Returns the unit that an unknown word after a number misspells ("10 guage"), or undefined. */
+function correctUnit(clause, previousToken) {
+  if (!clause.matches.isEmpty || previousToken?.kind !== 'number' || previousToken.unit)
+    return undefined;
+  return UNIT_WORDS.find((word) => calculateEditCost(clause.token.text, word) <= MAX_UNIT_COST);
+}
+
 /** Returns `{ token, text }` for each word of `clauses` that should be replaced, in query order. */
 async function findCorrections(reader, clauses) {
   const { shorthands } = reader.snapshot.dictionary;
@@ -73,7 +83,8 @@ async function findCorrections(reader, clauses) {
   for (const clause of wordClauses.slice(0, MAX_CHECKED_WORDS)) {
     const otherClauses = clauses.filter((other) => other !== clause && !other.matches.isEmpty);
     const context = { clauses: otherClauses, matches: intersectClauses(reader, otherClauses) };
-    const text = await correctWord(reader, clause, context);
+    const previousToken = clauses[clauses.indexOf(clause) - 1]?.token;
+    const text = correctUnit(clause, previousToken) ?? (await correctWord(reader, clause, context));
     if (text) corrections.push({ token: clause.token, text });
   }
   return corrections;

@@ -62,4 +62,7 @@ function readUnit(text, index) {
   return { unit: UNIT_BY_SPELLING.get(match[1]), spelling: match[1], end: UNIT_PATTERN.lastIndex };
 }
 
-module.exports = { IMPLICIT_UNITS, readUnit };
+/** The spellings that are long enough for a misspelling of them to be recognized. */
+const UNIT_WORDS = [...UNIT_BY_SPELLING.keys()].filter((spelling) => /^[a-z]{4,}$/.test(spelling));
+
+module.exports = { IMPLICIT_UNITS, UNIT_WORDS, readUnit };
