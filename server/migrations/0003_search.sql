@@ -67,17 +67,20 @@ CREATE FUNCTION build_search_document(product products) RETURNS text LANGUAGE sq
   )::text
 $$;
 
--- Products updated since they were indexed. old_document is the indexed document, or NULL if the
--- document is unchanged.
+-- Products updated since they were indexed. old_document is the indexed document, or NULL if only
+-- the list price changed.
 CREATE TABLE search_stale_products (
   product_id integer PRIMARY KEY,
   old_document text
 );
 
 CREATE FUNCTION mark_product_stale() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+  repriced products := OLD;
 BEGIN
+  repriced.list_price_cents := NEW.list_price_cents;
   INSERT INTO search_stale_products AS stale
-  VALUES (OLD.id, nullif(build_search_document(OLD), build_search_document(NEW)))
+  VALUES (OLD.id, CASE WHEN repriced IS DISTINCT FROM NEW THEN build_search_document(OLD) END)
   ON CONFLICT (product_id)
     DO UPDATE SET old_document = coalesce(stale.old_document, excluded.old_document);
   RETURN NULL;

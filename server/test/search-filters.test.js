@@ -131,7 +131,7 @@ describe('a catalog with specs', () => {
       });
     }
 
-    test('browsing returns products in catalog order', async () => {
+    test('browsing returns all products in catalog order', async () => {
       const items = await readAllPages(buyer, '/products', { limit: 16 });
       assert.deepEqual(getSkus(items), getSkus([...SCREWS, ...OTHER_PRODUCTS]));
     });

@@ -115,6 +115,12 @@ describe('the search index', () => {
     });
   });
 
+  test('lists a second product line before the rest of the first', async () => {
+    const firstLine = buildRows(30, 'YA', 'Shovel').map((row) => ({ ...row, mfrName: 'Norvane' }));
+    await importProducts(keyway, [...firstLine, { sku: 'YB', name: 'Shovel', mfrName: 'Harlow' }]);
+    assert.deepEqual(await searchSkus(buyer, { q: 'shovel', limit: 2 }), ['YA1000', 'YB']);
+  });
+
   describe('paging', () => {
     test('repeats no product when listed products sell out between pages', async () => {
       const rows = buildRows(12, 'C', 'Caster');

@@ -1,10 +1,9 @@
 const { productRowSql, toProductRow } = require('../product-rows');
-const { loadAvailabilitySignal } = require('./query/availability');
-const { decodeCursor, encodeCursor } = require('./query/cursor');
+const { decodeCursor } = require('./query/cursor');
 const { buildFacets } = require('./query/facets');
 const { applyFilters, loadFilters } = require('./query/filters');
 const { matchQuery } = require('./query/match-query');
-const { selectTopProducts } = require('./query/ranking');
+const { selectPage } = require('./query/page');
 
 const DEFAULT_PAGE_SIZE = 24;
 
@@ -22,27 +21,6 @@ async function loadProductRows(db, accountId, ids) {
 function selectOrdering({ q, sort }) {
   if (sort && sort !== 'relevance') return sort;
   return q ? 'relevance' : 'catalog';
-}
-
-/** Returns `{ ids, nextCursor }` for one page of `results`. `match` is from `matchQuery`. */
-async function selectPage(reader, results, match, { ordering, after, limit }) {
-  const signals =
-    ordering === 'relevance' ? [...match.signals, await loadAvailabilitySignal(reader, after)] : [];
-  const entries = selectTopProducts(reader, results, {
-    ordering,
-    signals,
-    after,
-    limit: limit + 1,
-  });
-  const ids = entries.slice(0, limit).map((entry) => entry.id);
-  if (entries.length <= limit) return { ids, nextCursor: null };
-
-  const nextCursor = encodeCursor({
-    ...entries[limit - 1],
-    stockTransactionId: after?.stockTransactionId ?? reader.snapshot.nextTransactionId,
-    clauseWeights: match.clauses.map((clause) => clause.weight),
-  });
-  return { ids, nextCursor };
 }
 
 /** Reports how the query was changed. `droppedWords` are those that product `firstId` lacks. */

@@ -1,5 +1,6 @@
 // Derives a product's index entries. The result must depend on the document alone, because an
 // update removes the old entries by analyzing the old document again.
+const { crc32 } = require('node:zlib');
 const keys = require('../storage/keys');
 const { memoize } = require('../text/memoize');
 const { findHeadIndex, isSearchable, tokenize } = require('../text/tokenize');
@@ -111,9 +112,15 @@ const listTitlePhrases = memoize((title) => {
   return words.map((word, index) => words.slice(index).join(' '));
 });
 
+/** Identifies a product line in 16 bits. Without a manufacturer, the name's first word is the brand. */
+function hashProductLine({ categoryId, mfrName }, nameTokens, titleTokens) {
+  const brand = mfrName ?? nameTokens[0]?.term;
+  return crc32(`${categoryId} ${brand} ${titleTokens.at(-1)?.term}`) % 2 ** 16;
+}
+
 /**
- * Returns `{ postingKeys, words, phrases, nameWordCount }` for `document`, which is the parsed result
- * of the SQL function build_search_document. `postingKeys` can contain duplicates.
+ * Returns `{ postingKeys, words, phrases, nameWordCount, lineHash }` for `document`, the parsed
+ * result of the SQL function build_search_document. `postingKeys` can contain duplicates.
  */
 function analyzeProduct(document, category, brandId) {
   const nameTokens = tokenize(document.name);
@@ -131,7 +138,8 @@ function analyzeProduct(document, category, brandId) {
   const phrases = listTitlePhrases(titleTokens.map((token) => token.text).join(' '));
   const wordTokens = indexableTokens.filter((token) => token.kind === 'word');
   const nameWordCount = Math.min(wordTokens.length, MAX_NAME_WORD_COUNT);
-  return { postingKeys, words, phrases, nameWordCount };
+  const lineHash = hashProductLine(document, nameTokens, titleTokens);
+  return { postingKeys, words, phrases, nameWordCount, lineHash };
 }
 
 module.exports = { MAX_SPEC_CHARS, analyzeProduct };

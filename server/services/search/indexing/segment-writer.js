@@ -94,6 +94,7 @@ class SegmentWriter {
     this.#columns.setValue('categoryId', productId, document.categoryId);
     this.#columns.setValue('brandId', productId, brandId);
     this.#columns.setValue('nameWordCount', productId, analysis.nameWordCount);
+    this.#columns.setValue('lineHash', productId, analysis.lineHash);
     if (document.discontinued) return [];
     this.#words.adjustCounts(analysis.words, 1);
     this.#phrases.adjustCounts(analysis.phrases, 1);

@@ -10,6 +10,7 @@ const COLUMN_TYPES = {
   brandId: Uint32Array,
   priceCents: Uint32Array,
   nameWordCount: Uint8Array,
+  lineHash: Uint16Array,
 };
 
 const getSegment = (productId) => Math.floor(productId / SEGMENT_SIZE);
