@@ -2,7 +2,7 @@
 -- the catalog, and `npm run admin -- rebuild-search-index` recreates it.
 CREATE TABLE search_state (
   only_row boolean PRIMARY KEY DEFAULT true CHECK (only_row),
-  format_version integer NOT NULL DEFAULT 1,
+  format_version integer NOT NULL DEFAULT 0,
   -- Products with a higher id are not indexed yet.
   last_indexed_id integer NOT NULL DEFAULT 0
 );

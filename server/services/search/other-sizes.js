@@ -1,5 +1,5 @@
 const { loadProductRows } = require('./search-products');
-const { readPosting } = require('./storage/format');
+const { readPostingIds } = require('./storage/postings');
 const { toFamilyKey } = require('./storage/keys');
 const { separateSizeTokens, sortBySize } = require('./text/size-order');
 const { normalizeText, tokenize } = require('./text/tokenize');
@@ -48,9 +48,9 @@ function labelMembers(members) {
 }
 
 async function loadFamilyMembers(db, product) {
-  const family = await readPosting(db, toFamilyKey(product, tokenize(product.name)));
-  const familyIds = family.add(product.id).toArray();
-  family.dispose();
+  const familyIds = await readPostingIds(db, toFamilyKey(product, tokenize(product.name)));
+  // A discontinued product has no postings.
+  if (!familyIds.includes(product.id)) familyIds.push(product.id);
   if (familyIds.length === 1) return [];
   const rows = await db.all('SELECT id, name FROM products WHERE id = ANY($1) ORDER BY id', [
     sliceAround(familyIds, familyIds.indexOf(product.id), MAX_FAMILY_MEMBERS),

@@ -14,7 +14,7 @@ const collator = new Intl.Collator('en');
 function listManufacturers({ searchIndex }, { q, cursor }) {
   return searchIndex.readIndex(async (reader) => {
     await reader.loadPostings([REPAIR_PART_KEY]);
-    const repairParts = reader.restrictToSnapshot(reader.getPosting(REPAIR_PART_KEY));
+    const repairParts = reader.getPosting(REPAIR_PART_KEY);
     const manufacturers = countByBrand(reader, repairParts)
       .map(({ value, count }) => ({ name: value, partCount: count }))
       .filter(({ name }) => !q || partKey(name).includes(partKey(q)))
@@ -61,7 +61,7 @@ async function matchModel(reader, criteria) {
        (SELECT json_agg(product_id) FROM search_repair_models WHERE ${condition.sql})) AS ids`,
     condition.values,
   );
-  return reader.createBitmap(ids);
+  return reader.sets.createSet(ids);
 }
 
 async function addCompatibleModels(db, items) {

@@ -28,12 +28,7 @@ async function createSearchIndex({ db }) {
 
   /** Calls `callback` with an IndexReader on the current index, and returns its result. */
   async function readIndex(callback) {
-    const reader = new IndexReader(db, await getCurrentSnapshot());
-    try {
-      return await callback(reader);
-    } finally {
-      reader.close();
-    }
+    return callback(new IndexReader(db, await getCurrentSnapshot()));
   }
 
   return { readIndex };

@@ -32,7 +32,7 @@ function describeInterpretation({ corrections, correctedQuery, isNearest, clause
 }
 
 /**
- * Runs a search on `reader`. Returns the response `page` without facets, and the bitmaps that
+ * Runs a search on `reader`. Returns the response `page` without facets, and the sets that
  * facets are counted from: `matches`, `filters` and `results`.
  */
 async function executeSearch(reader, accountId, criteria) {
@@ -44,7 +44,7 @@ async function executeSearch(reader, accountId, criteria) {
     // A repair part that matches only some of the words may not fit the model.
     canRelax: !criteria.repairPartsOnly,
     // In price order, a partial match could precede the products that have every word.
-    canPad: ordering === 'relevance',
+    canPad: criteria.canPad && ordering === 'relevance',
     clauseWeights: after?.clauseWeights,
     modelTiers: criteria.modelTiers,
   });
@@ -72,11 +72,11 @@ async function executeSearch(reader, accountId, criteria) {
  * ("Name:Value"), `inStock`, `featured`, `sort`, `limit`, `cursor` and `includeFacets`.
  */
 function searchProducts({ searchIndex }, accountId, options) {
-  const criteria = { brands: [], specs: [], includeFacets: true, ...options };
+  const criteria = { brands: [], specs: [], includeFacets: true, canPad: true, ...options };
   return searchIndex.readIndex(async (reader) => {
-    const { page, ...bitmaps } = await executeSearch(reader, accountId, criteria);
+    const { page, ...productSets } = await executeSearch(reader, accountId, criteria);
     const hasFacets = criteria.includeFacets && !criteria.cursor;
-    return { ...page, facets: hasFacets ? await buildFacets(reader, bitmaps, criteria) : null };
+    return { ...page, facets: hasFacets ? await buildFacets(reader, productSets, criteria) : null };
   });
 }
 

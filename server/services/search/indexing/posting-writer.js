@@ -79,7 +79,7 @@ class PostingWriter {
                 WHERE key = requested.key AND segment = $2 LIMIT 1) stored`,
       [keys, this.#segment],
     );
-    return new Map(rows.map((row) => [row.key, [row.bitmap]]));
+    return new Map(rows.map((row) => [row.key, row.bitmap]));
   }
 
   async #writePostings(keys) {
@@ -89,7 +89,7 @@ class PostingWriter {
     const buffers = [];
     let byteOffset = 0;
     for (const key of keys) {
-      const bitmap = decodeBitmap(storedBitmaps.get(key) ?? []);
+      const bitmap = decodeBitmap(storedBitmaps.get(key) ?? Buffer.alloc(0));
       if (this.#removals.has(key)) bitmap.andNotInPlace(this.#removals.get(key).toBitmap());
       if (this.#additions.has(key)) bitmap.orInPlace(this.#additions.get(key).toBitmap());
       const buffer = encodeBitmap(bitmap);

@@ -1,5 +1,6 @@
 // A query has one clause for each token. A product satisfies a clause if it matches any of the
 // clause's alternatives, and it matches an alternative if it is in the postings of all its `keys`.
+const { EMPTY_SET } = require('../sets/set-algebra');
 const { toMeasureKey, toPairKey, toTermKey } = require('../storage/keys');
 const { findHeadIndex, isSearchable, tokenize } = require('../text/tokenize');
 const { IMPLICIT_UNITS } = require('../text/units');
@@ -107,7 +108,7 @@ function evaluateClause(reader, clause, embeddedNumbers) {
   const alternatives = clause.alternatives
     .map((alternative) => ({
       ...alternative,
-      matches: reader.intersectBitmaps(reader.getPostings(alternative.keys)),
+      matches: reader.sets.intersectSets(reader.getPostings(alternative.keys)),
     }))
     .filter((alternative) => !alternative.matches.isEmpty);
   const selectMatches = (strength) =>
@@ -118,14 +119,14 @@ function evaluateClause(reader, clause, embeddedNumbers) {
     .filter(({ start, end }) => clause.token.start >= start && clause.token.start < end)
     .map((number) => number.matches);
 
-  const exactMatches = reader.unionBitmaps([...selectMatches('exact'), ...numberMatches]);
-  const matches = reader.unionBitmaps([exactMatches, ...selectMatches('variant')]);
-  const relaxedMatches = reader.unionBitmaps([matches, ...selectMatches('fallback')]);
+  const exactMatches = reader.sets.unionSets([...selectMatches('exact'), ...numberMatches]);
+  const matches = reader.sets.unionSets([exactMatches, ...selectMatches('variant')]);
+  const relaxedMatches = reader.sets.unionSets([matches, ...selectMatches('fallback')]);
   return { ...clause, alternatives, exactMatches, matches, relaxedMatches };
 }
 
 /**
- * Returns the clauses of normalized `query` with three nested bitmaps: `exactMatches`, `matches` and
+ * Returns the clauses of normalized `query` with three nested sets: `exactMatches`, `matches` and
  * `relaxedMatches`. `matchesByPartNumber` maps words of `query` to the products with that part number.
  */
 async function evaluateQuery(reader, query, matchesByPartNumber = new Map()) {
@@ -141,8 +142,8 @@ async function evaluateQuery(reader, query, matchesByPartNumber = new Map()) {
 
 /** Returns the products that satisfy all `clauses`. No clauses match no products. */
 function intersectClauses(reader, clauses) {
-  if (clauses.length === 0) return reader.createBitmap();
-  return reader.intersectBitmaps(clauses.map((clause) => clause.matches));
+  if (clauses.length === 0) return EMPTY_SET;
+  return reader.sets.intersectSets(clauses.map((clause) => clause.matches));
 }
 
 module.exports = { MAX_SYNONYM_TOKENS, evaluateQuery, intersectClauses };

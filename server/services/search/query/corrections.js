@@ -19,22 +19,25 @@ const MAX_UNSUPPORTED_COST = 1.25;
 async function loadCandidateMatches(reader, candidates) {
   const { synonyms } = reader.snapshot.dictionary;
   const listForms = (term) => [[term], ...(synonyms.get(term) ?? [])];
-  const matchForm = (terms) => reader.intersectBitmaps(reader.getPostings(terms.map(toTermKey)));
-  const matchTerm = (term) => reader.unionBitmaps(listForms(term).map(matchForm));
+  const matchForm = (terms) => reader.sets.intersectSets(reader.getPostings(terms.map(toTermKey)));
+  const matchTerm = (term) => reader.sets.unionSets(listForms(term).map(matchForm));
 
   const terms = candidates.flatMap((candidate) => candidate.terms);
   await reader.loadPostings(terms.flatMap(listForms).flat().map(toTermKey));
   return candidates.map((candidate) => ({
     ...candidate,
-    matches: reader.intersectBitmaps(candidate.terms.map(matchTerm)),
+    matches: reader.sets.intersectSets(candidate.terms.map(matchTerm)),
   }));
 }
 
-function scoreInContext({ matches, cost }, context) {
-  let support = matches.intersects(context.matches) ? FULL_MATCH_BONUS : 0;
-  for (const clause of context.clauses) {
-    const overlap =
-      matches.andCardinality(clause.matches) / Math.min(matches.size, clause.matches.size);
+function scoreInContext({ sets }, { matches, cost }, context) {
+  const [fullMatchCount, ...sharedCounts] = sets.countIntersections(matches, [
+    context.matches,
+    ...context.clauses.map((clause) => clause.matches),
+  ]);
+  let support = fullMatchCount > 0 ? FULL_MATCH_BONUS : 0;
+  for (const [index, clause] of context.clauses.entries()) {
+    const overlap = sharedCounts[index] / Math.min(matches.size, clause.matches.size);
     support += CONTEXT_WEIGHT * overlap ** 0.25;
   }
   const isUnsupported = context.clauses.length > 0 && support === 0;
@@ -46,19 +49,22 @@ function scoreInContext({ matches, cost }, context) {
  * Returns the best replacement for the word of `clause`, or null. A word that the catalog contains
  * competes with its candidates, since it can be an error too ("bell valve").
  */
-async function correctWord(reader, clause, context) {
+async function correctWord(reader, clause, otherClauses) {
   const isKnown = !clause.matches.isEmpty;
   const candidates = findSpellingCandidates(reader.snapshot.dictionary, clause.token.text, {
     maxCost: isKnown ? MAX_KNOWN_WORD_COST : Infinity,
     minProductCount: clause.matches.size + 1,
   });
+  if (candidates.length === 0) return null;
+
+  const context = { clauses: otherClauses, matches: intersectClauses(reader, otherClauses) };
   let bestText = null;
   let bestScore = isKnown
-    ? scoreInContext({ matches: clause.matches, cost: 0 }, context)
+    ? scoreInContext(reader, { matches: clause.matches, cost: 0 }, context)
     : -Infinity;
   for (const candidate of await loadCandidateMatches(reader, candidates)) {
     if (candidate.matches.isEmpty) continue;
-    const score = scoreInContext(candidate, context);
+    const score = scoreInContext(reader, candidate, context);
     if (score <= bestScore) continue;
     bestText = candidate.text;
     bestScore = score;
@@ -82,9 +88,9 @@ async function findCorrections(reader, clauses) {
   const corrections = [];
   for (const clause of wordClauses.slice(0, MAX_CHECKED_WORDS)) {
     const otherClauses = clauses.filter((other) => other !== clause && !other.matches.isEmpty);
-    const context = { clauses: otherClauses, matches: intersectClauses(reader, otherClauses) };
     const previousToken = clauses[clauses.indexOf(clause) - 1]?.token;
-    const text = correctUnit(clause, previousToken) ?? (await correctWord(reader, clause, context));
+    const text =
+      correctUnit(clause, previousToken) ?? (await correctWord(reader, clause, otherClauses));
     if (text) corrections.push({ token: clause.token, text });
   }
   return corrections;

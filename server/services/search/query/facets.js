@@ -58,8 +58,9 @@ function buildBrandFacet(reader, products, selectedBrands) {
 
 /** Returns the facets of `results`, which are the `matches` that pass all `filters`. */
 async function buildFacets(reader, { matches, filters, results }, criteria) {
-  const { categories, outOfStock, onSale } = reader.snapshot;
+  const { categories, inStock } = reader.snapshot;
   const categoryCounts = countByCategory(reader, results);
+  const [inStockCount] = reader.sets.countIntersections(inStock, [results]);
 
   const specFilterNames = [...filters.keys()].filter((name) => name.startsWith('spec:'));
   const specCategories =
@@ -78,7 +79,7 @@ async function buildFacets(reader, { matches, filters, results }, criteria) {
       applyFilters(reader, matches, filters, ['brand']),
       criteria.brands,
     ),
-    inStockCount: reader.subtractBitmap(results, outOfStock).andCardinality(onSale),
+    inStockCount: inStockCount,
     specs: await buildSpecFacets(reader, { matches, filters, categoryIds }, criteria.specs),
   };
 }

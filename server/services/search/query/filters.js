@@ -35,18 +35,16 @@ async function loadFilters(reader, criteria) {
   await reader.loadPostings([...keysByFilter.values()].flat());
   const filters = new Map();
   for (const [name, postingKeys] of keysByFilter) {
-    filters.set(name, reader.unionBitmaps(reader.getPostings(postingKeys)));
+    filters.set(name, reader.sets.unionSets(reader.getPostings(postingKeys)));
   }
-  if (criteria.inStock) {
-    filters.set('inStock', reader.subtractBitmap(snapshot.onSale, snapshot.outOfStock));
-  }
+  if (criteria.inStock) filters.set('inStock', snapshot.inStock);
   return filters;
 }
 
 /** Returns the `matches` that pass all `filters` except those in `ignoredNames`. */
 function applyFilters(reader, matches, filters, ignoredNames = []) {
   const applied = [...filters].filter(([name]) => !ignoredNames.includes(name));
-  return reader.intersectBitmaps([matches, ...applied.map(([, products]) => products)]);
+  return reader.sets.intersectSets([matches, ...applied.map(([, products]) => products)]);
 }
 
 module.exports = { applyFilters, loadFilters, parseSpecFilter, toSpecFilterName };

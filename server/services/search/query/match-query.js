@@ -30,7 +30,7 @@ function matchAllProducts(reader) {
 }
 
 /**
- * Returns the result of `matchText`, extended to part numbers and to `modelTiers` (bitmaps of the
+ * Returns the result of `matchText`, extended to part numbers and to `modelTiers` (sets of the
  * parts that fit a model), with:
  * - `tiers`: `{ matchType, matches }` in order of precedence
  * - `signals`: the input of `selectTopProducts`
@@ -70,7 +70,7 @@ async function matchQuery(reader, accountId, q, options) {
     .map(({ matches }, index) => ({ matches, weight: LOWEST_TIER_WEIGHT * 2 ** index }));
   return {
     ...text,
-    matches: reader.restrictToSnapshot(reader.unionBitmaps(tiers.map((tier) => tier.matches))),
+    matches: reader.sets.unionSets(tiers.map((tier) => tier.matches)),
     tiers,
     signals: [...tierSignals, ...text.signals],
     isTruncated: usesPrefix && numbers.isTruncated,

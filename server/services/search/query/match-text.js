@@ -33,13 +33,13 @@ function relaxClauses(reader, clauses) {
 }
 
 function padWithPartialMatches(reader, matches, { clauses, signals }) {
-  const candidates = reader.subtractBitmap(findNearestProducts(reader, clauses), matches);
-  const entries = selectTopProducts(reader, reader.restrictToSnapshot(candidates), {
+  const candidates = reader.sets.subtractSet(findNearestProducts(reader, clauses), matches);
+  const entries = selectTopProducts(reader, candidates, {
     ordering: 'relevance',
     signals,
     limit: MIN_RESULT_COUNT - matches.size,
   });
-  return reader.unionBitmaps([matches, reader.createBitmap(entries.map(({ id }) => id))]);
+  return reader.sets.unionSets([matches, reader.sets.createSet(entries.map(({ id }) => id))]);
 }
 
 /**

@@ -1,8 +1,11 @@
 // Finds the products that satisfy most of a query. A product's coverage is the total weight of the
 // clauses that it satisfies.
+const { EMPTY_SET } = require('../sets/set-algebra');
 const { scanScores } = require('./scan');
 
 const MIN_COVERAGE_RATIO = 0.45;
+/** If this many products share the best coverage, no others are returned. */
+const SUFFICIENT_COUNT = 100;
 
 const sumWeights = (signals) => signals.reduce((sum, signal) => sum + signal.weight, 0);
 
@@ -11,8 +14,9 @@ function estimateBestCoverage(reader, signals) {
   let intersection = signals[0].matches;
   let coverage = 0;
   for (const { matches, weight } of signals) {
-    if (!intersection.intersects(matches)) continue;
-    intersection = reader.intersectBitmaps([intersection, matches]);
+    const narrowed = reader.sets.intersectSets([intersection, matches]);
+    if (narrowed.isEmpty) continue;
+    intersection = narrowed;
     coverage += weight;
   }
   return coverage;
@@ -30,34 +34,41 @@ function selectCandidates(reader, signals, minCoverage) {
     const slack = sumWeights(remaining) - minCoverage;
     if (slack < 0) break;
     const required = remaining.filter((signal) => signal === heaviest || signal.weight > slack);
-    groups.push(reader.intersectBitmaps(required.map((signal) => signal.matches)));
+    groups.push(reader.sets.intersectSets(required.map((signal) => signal.matches)));
   }
-  return reader.unionBitmaps(groups);
+  return reader.sets.unionSets(groups);
 }
 
 function updateBestProduct(best, { ids, firstId, scores }) {
   for (let index = 0; index < ids.length; index += 1) {
     const coverage = scores[ids[index] - firstId];
-    if (coverage > best.coverage) Object.assign(best, { id: ids[index], coverage });
+    if (coverage > best.coverage) Object.assign(best, { id: ids[index], coverage, count: 0 });
+    if (coverage === best.coverage) best.count += 1;
   }
 }
 
+/** Returns the best `coverage`, the `id` of a product that has it, and the `count` of those. */
 function findBestProduct(reader, signals) {
   const candidates = selectCandidates(reader, signals, estimateBestCoverage(reader, signals));
-  const best = { id: 0, coverage: -1 };
+  const best = { id: 0, coverage: -1, count: 0 };
   for (const scan of scanScores(reader, candidates, signals)) updateBestProduct(best, scan);
   return best;
 }
 
-/** Overwrites the start of `ids` with the ids that have at least `minScore`, and returns them. */
-function retainIds({ ids, firstId, scores }, minScore) {
-  let retainedCount = 0;
+function selectIdsByScore({ ids, firstId, scores }, minScore) {
+  const selectedIds = new Uint32Array(ids.length);
+  let count = 0;
   for (let index = 0; index < ids.length; index += 1) {
     if (scores[ids[index] - firstId] < minScore) continue;
-    ids[retainedCount] = ids[index];
-    retainedCount += 1;
+    selectedIds[count] = ids[index];
+    count += 1;
   }
-  return ids.subarray(0, retainedCount);
+  return selectedIds.subarray(0, count);
+}
+
+function* scanCoveredIds(reader, candidates, signals, minCoverage) {
+  for (const scan of scanScores(reader, candidates, signals))
+    yield selectIdsByScore(scan, minCoverage);
 }
 
 /**
@@ -69,22 +80,21 @@ function findNearestProducts(reader, clauses) {
     .filter((clause) => !clause.relaxedMatches.isEmpty)
     .map(({ token, relaxedMatches, weight }) => ({ token, matches: relaxedMatches, weight }))
     .sort((a, b) => b.weight - a.weight);
-  const nearest = reader.createBitmap();
-  if (signals.length === 0) return nearest;
+  if (signals.length === 0) return EMPTY_SET;
 
   const best = findBestProduct(reader, signals);
-  const minCoverage = best.coverage * MIN_COVERAGE_RATIO;
+  const minCoverage = best.coverage * (best.count >= SUFFICIENT_COUNT ? 1 : MIN_COVERAGE_RATIO);
   const numberMatches = signals
     .filter(({ token, matches }) => token.kind !== 'word' && matches.has(best.id))
     .map((signal) => signal.matches);
-  const candidates = reader.intersectBitmaps([
-    selectCandidates(reader, signals, minCoverage),
-    ...numberMatches,
-  ]);
-  for (const scan of scanScores(reader, candidates, signals)) {
-    nearest.addMany(retainIds(scan, minCoverage));
-  }
-  return nearest;
+  const scope = reader.sets.intersectSets([reader.snapshot.onSale, ...numberMatches]);
+  const scopedSignals = signals.map(({ matches, weight }) => ({
+    matches: reader.sets.intersectSets([scope, matches]),
+    weight,
+  }));
+  const candidates = selectCandidates(reader, scopedSignals, minCoverage);
+  const chunks = scanCoveredIds(reader, candidates, scopedSignals, minCoverage);
+  return reader.sets.concatenateChunks(chunks, candidates.size);
 }
 
 module.exports = { findNearestProducts };

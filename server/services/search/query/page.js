@@ -17,7 +17,7 @@ async function selectPage(reader, results, match, { ordering, after, limit }) {
   const signals = isByRelevance
     ? [...match.signals, await loadAvailabilitySignal(reader, after)]
     : [];
-  const products = reader.subtractBitmap(results, reader.createBitmap(after?.leadingIds));
+  const products = reader.sets.subtractSet(results, reader.sets.createSet(after?.leadingIds));
   const entryCount = Math.max(limit + 1, hasLeadingIds ? DIVERSITY_POOL_SIZE : 0);
   const entries = selectTopProducts(reader, products, {
     ordering,

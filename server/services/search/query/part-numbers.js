@@ -43,7 +43,7 @@ async function findPrefixIds(db, accountId, text, limit) {
 
 /**
  * Matches all of `text` as a part number. Returns `{ exactTiers, prefixMatches, isTruncated }`,
- * where `exactTiers` holds bitmaps in order of precedence. `isExhaustive` lifts the prefix limit.
+ * where `exactTiers` holds sets in order of precedence. `isExhaustive` lifts the prefix limit.
  */
 async function matchPartNumber(reader, accountId, text, { isExhaustive }) {
   const limit = isExhaustive ? null : MAX_PREFIX_MATCHES;
@@ -53,8 +53,8 @@ async function matchPartNumber(reader, accountId, text, { isExhaustive }) {
     hasPrefix ? findPrefixIds(reader.db, accountId, text, limit) : [],
   ]);
   return {
-    exactTiers: exactIds.map((ids) => reader.createBitmap(ids)),
-    prefixMatches: reader.unionBitmaps(prefixIds.map((ids) => reader.createBitmap(ids))),
+    exactTiers: exactIds.map((ids) => reader.sets.createSet(ids)),
+    prefixMatches: reader.sets.unionSets(prefixIds.map((ids) => reader.sets.createSet(ids))),
     isTruncated: prefixIds.some((ids) => ids.length === limit),
   };
 }
@@ -93,13 +93,13 @@ async function matchEmbeddedNumbers(reader, accountId, query) {
   for (const number of numbers) {
     // `matchPartNumber` has already looked up a query of one word.
     const ids = words.length > 1 ? await findEmbeddedIds(reader.db, accountId, number) : [];
-    const products = reader.intersectBitmaps([
-      reader.createBitmap(ids.flat()),
+    const products = reader.sets.intersectSets([
+      reader.sets.createSet(ids.flat()),
       reader.snapshot.onSale,
     ]);
     matchesByPartNumber.set(
       number,
-      reader.unionBitmaps([products, reader.getPosting(toNameNumberKey(number))]),
+      reader.sets.unionSets([products, reader.getPosting(toNameNumberKey(number))]),
     );
   }
   return matchesByPartNumber;

@@ -34,7 +34,7 @@ async function prependContext(reader, context, completions) {
   return candidates
     .filter(({ terms }) => {
       const postings = reader.getPostings(terms.map(toTermKey));
-      return !reader.intersectBitmaps([contextMatches, ...postings]).isEmpty;
+      return !reader.sets.intersectSets([contextMatches, ...postings]).isEmpty;
     })
     .map(({ text }) => `${context} ${text}`);
 }

@@ -1,4 +1,4 @@
-// Selects the best products of a bitmap, in order of descending rank and then ascending id.
+// Selects the best products of a set, in order of descending rank and then ascending id.
 const { scanScores } = require('./scan');
 
 const NAME_WORD_PENALTY = 10;

@@ -1,22 +1,16 @@
-// Iterates over a bitmap one segment at a time. The buffers are shared between requests, so a
+// Iterates over a set one segment at a time. The buffers are shared between requests, so a
 // consumer must not await or start another scan while it iterates.
-const { SEGMENT_SIZE, getSegment } = require('../storage/format');
+const { SEGMENT_SIZE } = require('../storage/format');
 
 const idBuffer = new Uint32Array(SEGMENT_SIZE);
 const signalIdBuffer = new Uint32Array(SEGMENT_SIZE);
 const scoreBuffer = new Int32Array(SEGMENT_SIZE);
 
-function readSegmentIds(bitmap, firstId, buffer) {
-  return bitmap.rangeUint32Array(firstId, firstId + SEGMENT_SIZE, buffer);
-}
-
 /** Yields `{ segment, firstId, ids }`. A product's offset in its columns is `id - firstId`. */
-function* scanSegments(bitmap) {
-  if (bitmap.isEmpty) return;
-  const lastSegment = getSegment(bitmap.maximum());
-  for (let segment = getSegment(bitmap.minimum()); segment <= lastSegment; segment += 1) {
+function* scanSegments(snapshot, products) {
+  for (let segment = 0; segment < snapshot.columns.length; segment += 1) {
     const firstId = segment * SEGMENT_SIZE;
-    const ids = readSegmentIds(bitmap, firstId, idBuffer);
+    const ids = products.readRange(firstId, firstId + SEGMENT_SIZE, idBuffer);
     if (ids.length > 0) yield { segment, firstId, ids };
   }
 }
@@ -37,14 +31,14 @@ function* scanScores(reader, candidates, signals) {
   let baseScore = 0;
   const partialSignals = [];
   for (const { matches, weight } of signals) {
-    const subset = reader.intersectBitmaps([candidates, matches]);
+    const subset = reader.sets.intersectSets([candidates, matches]);
     if (subset.size === candidates.size) baseScore += weight;
     else if (!subset.isEmpty) partialSignals.push({ subset, weight });
   }
-  for (const { segment, firstId, ids } of scanSegments(candidates)) {
+  for (const { segment, firstId, ids } of scanSegments(reader.snapshot, candidates)) {
     setScores(ids, firstId, baseScore);
     for (const { subset, weight } of partialSignals) {
-      addScores(readSegmentIds(subset, firstId, signalIdBuffer), firstId, weight);
+      addScores(subset.readRange(firstId, firstId + SEGMENT_SIZE, signalIdBuffer), firstId, weight);
     }
     yield { segment, firstId, ids, scores: scoreBuffer };
   }
@@ -57,7 +51,7 @@ function addCounts(counts, column, ids, firstId) {
 /** Returns `{ id, count }` for each value of column `columnName`, below `idCount`, in `products`. */
 function countByColumn(snapshot, products, columnName, idCount) {
   const counts = new Uint32Array(idCount);
-  for (const { segment, firstId, ids } of scanSegments(products)) {
+  for (const { segment, firstId, ids } of scanSegments(snapshot, products)) {
     addCounts(counts, snapshot.columns[segment][columnName], ids, firstId);
   }
   const entries = [];

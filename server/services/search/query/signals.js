@@ -92,7 +92,7 @@ async function loadSignals(reader, clauses) {
     })),
     ...clauses.map((clause) => ({ matches: clause.exactMatches, weight: EXACT_FORM_WEIGHT })),
     ...postingSignals.map(({ keys, weight }) => ({
-      matches: reader.unionBitmaps(reader.getPostings([...new Set(keys)])),
+      matches: reader.sets.unionSets(reader.getPostings([...new Set(keys)])),
       weight,
     })),
   ];

@@ -1,6 +1,7 @@
 const { toPrefixRange } = require('../storage/format');
-const { getCachedSize, mergeSegments } = require('../storage/index-reader');
+const { getCachedSize } = require('../storage/index-reader');
 const { toSpecFacetPrefix, toSpecFilterKey } = require('../storage/keys');
+const { POSTING_COLUMNS_SQL, decodePosting } = require('../storage/postings');
 const { sortBySize } = require('../text/size-order');
 const { applyFilters, parseSpecFilter, toSpecFilterName } = require('./filters');
 
@@ -8,29 +9,30 @@ const MAX_SPECS_PER_CATEGORY = 12;
 /** A spec with more distinct values than this in one category is not offered as a filter. */
 const MAX_VALUES_PER_SPEC = 500;
 
-/** Returns `{ name, value, buffer }` for each value of the most common specs of a category. */
+/** Returns `{ name, value, products }` for each value of the most common specs of a category. */
 async function loadCategorySpecs({ db, snapshot }, categoryId) {
   const prefix = toSpecFacetPrefix(categoryId);
   const cached = snapshot.cache.get(prefix);
   if (cached) return cached;
 
   const rows = await db.all(
-    `SELECT key, bitmap FROM search_postings
+    `SELECT ${POSTING_COLUMNS_SQL} FROM search_postings
      WHERE key BETWEEN $1 AND $2 AND split_part(key, E'\\t', 2) = ANY (ARRAY(
        SELECT split_part(key, E'\\t', 2)
        FROM (SELECT key, sum(product_count) AS product_count FROM search_postings
              WHERE key BETWEEN $1 AND $2 GROUP BY key) spec_value
        GROUP BY 1 HAVING count(*) <= ${MAX_VALUES_PER_SPEC}
-       ORDER BY sum(product_count) DESC, 1 LIMIT ${MAX_SPECS_PER_CATEGORY}))`,
+       ORDER BY sum(product_count) DESC, 1 LIMIT ${MAX_SPECS_PER_CATEGORY}))
+     GROUP BY key`,
     toPrefixRange(prefix),
   );
-  const entries = [...mergeSegments(rows)].map(([key, buffer]) => {
-    const [, name, value] = key.split('\t');
-    return { name, value, buffer };
+  const entries = rows.map((row) => {
+    const [, name, value] = row.key.split('\t');
+    return { name, value, products: decodePosting(snapshot.sets, row) };
   });
   const { specNames } = snapshot;
   entries.sort((a, b) => specNames.indexOf(a.name) - specNames.indexOf(b.name));
-  const size = entries.reduce((sum, { buffer }) => sum + getCachedSize(buffer), prefix.length);
+  const size = entries.reduce((sum, { products }) => sum + getCachedSize(products), prefix.length);
   snapshot.cache.set(prefix, entries, { size });
   return entries;
 }
@@ -44,37 +46,41 @@ async function loadSharedSpecs(reader, categoryIds) {
   return entriesByCategory.flat().filter(({ name }) => nameSets.every((names) => names.has(name)));
 }
 
+/** The posting of a selected value spans all categories, so its count replaces their sum. */
+function countSpecValues({ sets }, products, entries) {
+  const entryCounts = sets.countIntersections(
+    products,
+    entries.map((entry) => entry.products),
+  );
+  const countsByValue = new Map();
+  for (const [index, { value, isSelected }] of entries.entries()) {
+    const count = entryCounts[index];
+    if (isSelected) countsByValue.set(value, count);
+    else if (count > 0) countsByValue.set(value, (countsByValue.get(value) ?? 0) + count);
+  }
+  const values = [...countsByValue].map(([value, count]) => ({ value, count }));
+  return sortBySize(values, ({ value }) => value);
+}
+
 /**
  * Returns `{ name, values: [{ value, count }] }` for the specs of `categoryIds`, with values in
  * numeric order. `selectedSpecs` ("Name:Value") are always listed, so that they can be cleared.
  */
 async function buildSpecFacets(reader, { matches, filters, categoryIds }, selectedSpecs) {
-  const facetsByName = new Map();
-  function getFacet(name) {
-    if (!facetsByName.has(name)) {
-      const products = applyFilters(reader, matches, filters, [toSpecFilterName(name)]);
-      facetsByName.set(name, { name, products, counts: new Map() });
-    }
-    return facetsByName.get(name);
-  }
-
-  for (const { name, value, buffer } of await loadSharedSpecs(reader, categoryIds)) {
-    const { products, counts } = getFacet(name);
-    const count = products.andCardinality(reader.deserializeBitmap(buffer));
-    if (count > 0) counts.set(value, (counts.get(value) ?? 0) + count);
-  }
-  for (const filter of selectedSpecs) {
-    const { name, value } = parseSpecFilter(filter);
-    const { products, counts } = getFacet(name);
-    counts.set(value, products.andCardinality(reader.getPosting(toSpecFilterKey(filter))));
-  }
-
-  return [...facetsByName.values()]
-    .filter(({ counts }) => counts.size > 0)
-    .map(({ name, counts }) => {
-      const values = [...counts].map(([value, count]) => ({ value, count }));
-      return { name, values: sortBySize(values, ({ value }) => value) };
-    });
+  const sharedEntries = await loadSharedSpecs(reader, categoryIds);
+  const selectedEntries = selectedSpecs.map((filter) => ({
+    ...parseSpecFilter(filter),
+    products: reader.getPosting(toSpecFilterKey(filter)),
+    isSelected: true,
+  }));
+  const entries = [...sharedEntries, ...selectedEntries];
+  const names = [...new Set(entries.map((entry) => entry.name))];
+  const facets = names.map((name) => {
+    const products = applyFilters(reader, matches, filters, [toSpecFilterName(name)]);
+    const specEntries = entries.filter((entry) => entry.name === name);
+    return { name, values: countSpecValues(reader, products, specEntries) };
+  });
+  return facets.filter((facet) => facet.values.length > 0);
 }
 
 module.exports = { buildSpecFacets };

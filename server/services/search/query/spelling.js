@@ -1,4 +1,5 @@
 // Proposes replacements for a query word from the catalog's own vocabulary.
+const { countBits } = require('../sets/bitset');
 const { calculateEditCost } = require('../text/edit-cost');
 const { extractTerms } = require('../text/tokenize');
 const { toSingular } = require('../text/word-forms');
@@ -19,12 +20,6 @@ function getMaxEditCost(word) {
   if (word.length <= 4) return 1.1;
   if (word.length <= 6) return 1.7;
   return word.length <= 8 ? 2 : 2.6;
-}
-
-function countBits(mask) {
-  let count = 0;
-  for (let remaining = mask; remaining !== 0; remaining &= remaining - 1) count += 1;
-  return count;
 }
 
 /** Returns the words that start with `word` or are within its maximum edit cost. */

@@ -30,20 +30,8 @@ function encodeBitmap(bitmap) {
   return toBuffer(bitmap.serialize('portable'));
 }
 
-/** Returns the union of the serialized bitmaps in `buffers`. The caller disposes it. */
-function decodeBitmap(buffers) {
-  const parts = buffers.map((buffer) => RoaringBitmap32.deserialize(buffer, 'portable'));
-  if (parts.length === 1) return parts[0];
-  const union = RoaringBitmap32.orMany(parts);
-  for (const part of parts) part.dispose();
-  return union;
-}
-
-/** Reads the posting `key` from every segment. The caller disposes the result. */
-async function readPosting(db, key) {
-  const rows = await db.all('SELECT bitmap FROM search_postings WHERE key = $1', [key]);
-  return decodeBitmap(rows.map((row) => row.bitmap));
-}
+/** The result lives in WebAssembly memory, and the caller disposes it. */
+const decodeBitmap = (buffer) => RoaringBitmap32.deserialize(buffer, 'portable');
 
 /** Returns the inclusive bounds of the strings that start with `prefix`, in collation "C". */
 const toPrefixRange = (prefix) => [prefix, `${prefix}\u{10ffff}`];
@@ -55,7 +43,6 @@ module.exports = {
   decodeColumn,
   encodeBitmap,
   getSegment,
-  readPosting,
   toBuffer,
   toPrefixRange,
 };

@@ -1,12 +1,20 @@
 // The part of the index that a server process keeps in memory for one catalog version.
 const { LRUCache } = require('lru-cache');
 const { loadDictionary } = require('../query/dictionary');
+const { EMPTY_SET, SetAlgebra } = require('../sets/set-algebra');
 const { loadBrands } = require('./brands');
 const { loadCategories } = require('./categories');
-const { decodeColumn, readPosting } = require('./format');
+const { decodeColumn } = require('./format');
 const { ON_SALE_KEY, OUT_OF_STOCK_KEY } = require('./keys');
+const { readPostings } = require('./postings');
+const { buildStockChangesSql, updateOutOfStock } = require('./stock-changes');
 
 const CACHE_BYTES = 32 * 1024 * 1024;
+
+/** Selects the changes of the transactions that database snapshot $1 did not see. */
+const UNSEEN_CHANGES_SQL = `
+  transaction_id BETWEEN pg_snapshot_xmax($1) AND pg_snapshot_xmax(pg_current_snapshot())
+  OR transaction_id = ANY (ARRAY(SELECT pg_snapshot_xip($1)))`;
 
 /** Returns the columns by segment. A column with the same revision in `previous` is reused. */
 async function loadColumns(tx, previous) {
@@ -34,23 +42,23 @@ function loadSnapshot(db, previous) {
     await tx.run('SET TRANSACTION ISOLATION LEVEL REPEATABLE READ READ ONLY');
     const { version, specNames, lastIndexedId, ...stockState } = await tx.one(
       `SELECT version, spec_names, last_indexed_id, pg_current_snapshot()::text AS database_snapshot,
-              (SELECT json_agg(json_build_array(product_id, is_in_stock) ORDER BY id)
-               FROM search_stock_changes) AS stock_changes
-       FROM catalog_state, search_state`,
+              stock_changes.*
+       FROM catalog_state, search_state, (${buildStockChangesSql('true', 'DESC')}) stock_changes`,
     );
     const categories = await loadCategories(tx);
+    const sets = new SetAlgebra(lastIndexedId);
+    const postings = await readPostings(tx, sets, [ON_SALE_KEY, OUT_OF_STOCK_KEY]);
     const snapshot = {
       version,
       specNames,
-      lastIndexedId,
+      sets,
       categories,
       categoryIdCount: [...categories.keys()].reduce((max, id) => Math.max(max, id), 0) + 1,
       brands: await loadBrands(tx),
       dictionary: await loadDictionary(tx),
       ...(await loadColumns(tx, previous)),
-      // The garbage collector frees these two bitmaps when the last request releases the snapshot.
-      onSale: await readPosting(tx, ON_SALE_KEY),
-      outOfStock: await readPosting(tx, OUT_OF_STOCK_KEY),
+      onSale: postings.get(ON_SALE_KEY) ?? EMPTY_SET,
+      outOfStock: postings.get(OUT_OF_STOCK_KEY) ?? EMPTY_SET,
       cache: new LRUCache({ maxSize: CACHE_BYTES }),
     };
     applyStockChanges(snapshot, stockState);
@@ -58,10 +66,11 @@ function loadSnapshot(db, previous) {
   });
 }
 
-function applyStockChanges(snapshot, { stockChanges, databaseSnapshot }) {
-  for (const [productId, isInStock] of stockChanges ?? []) {
-    if (isInStock) snapshot.outOfStock.delete(productId);
-    else snapshot.outOfStock.add(productId);
+function applyStockChanges(snapshot, { soldOutIds, restockedIds, databaseSnapshot }) {
+  const outOfStock = updateOutOfStock(snapshot, { addedIds: soldOutIds, removedIds: restockedIds });
+  if (!snapshot.inStock || outOfStock !== snapshot.outOfStock) {
+    snapshot.outOfStock = outOfStock;
+    snapshot.inStock = snapshot.sets.subtractSet(snapshot.onSale, outOfStock);
   }
   snapshot.databaseSnapshot = databaseSnapshot;
   // The text form is "xmin:xmax:active ids".
@@ -72,12 +81,8 @@ function applyStockChanges(snapshot, { stockChanges, databaseSnapshot }) {
 async function refreshSnapshot(db, snapshot) {
   if (!snapshot) return loadSnapshot(db);
   const { version, ...stockState } = await db.one(
-    `SELECT version, pg_current_snapshot()::text AS database_snapshot,
-            (SELECT json_agg(json_build_array(product_id, is_in_stock) ORDER BY id)
-             FROM search_stock_changes
-             WHERE transaction_id BETWEEN pg_snapshot_xmax($1) AND pg_snapshot_xmax(pg_current_snapshot())
-                OR transaction_id = ANY (ARRAY(SELECT pg_snapshot_xip($1)))) AS stock_changes
-     FROM catalog_state`,
+    `SELECT version, pg_current_snapshot()::text AS database_snapshot, stock_changes.*
+     FROM catalog_state, (${buildStockChangesSql(UNSEEN_CHANGES_SQL, 'DESC')}) stock_changes`,
     [snapshot.databaseSnapshot],
   );
   if (version !== snapshot.version) return loadSnapshot(db, snapshot);
