@@ -5,15 +5,9 @@ const { searchProducts } = require('../services/search/search-products');
 const { SEGMENT_SIZE } = require('../services/search/storage/format');
 const { importProducts } = require('./support/catalog');
 const { placeOrder } = require('./support/orders');
-const {
-  getData,
-  getSkus,
-  indexProducts,
-  readAllPages,
-  searchSkus,
-  useCatalogBuyer,
-} = require('./support/search');
+const { getData, getSkus, readAllPages, searchSkus, useCatalogBuyer } = require('./support/search');
 const { useKeyway } = require('./support/use-keyway');
+const { waitUntil } = require('./support/wait-until');
 
 const keyway = useKeyway();
 
@@ -83,7 +77,9 @@ describe('the search index', () => {
       await keyway.db.run(
         'UPDATE search_state SET format_version = 0; DELETE FROM search_postings',
       );
-      await indexProducts(keyway);
+      await keyway.db.run('UPDATE catalog_state SET version = version + 1');
+      await buyer.get('/products').expect(503);
+      await waitUntil(async () => (await buyer.get('/products')).ok);
       assert.equal((await getData(buyer, '/products', { q: 'grommet' })).total, 1100);
     });
   });

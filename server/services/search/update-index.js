@@ -2,10 +2,8 @@ const { roaringLibraryInitialize } = require('roaring-wasm');
 const { SegmentWriter } = require('./indexing/segment-writer');
 const { loadBrands } = require('./storage/brands');
 const { loadCategories } = require('./storage/categories');
-const { SEGMENT_SIZE, getSegment } = require('./storage/format');
+const { INDEX_FORMAT_VERSION, SEGMENT_SIZE, getSegment } = require('./storage/format');
 
-/** Increase this when the tokenizer, the keys or the storage format change. It forces a rebuild. */
-const INDEX_FORMAT_VERSION = 2;
 const IDS_PER_BATCH = 2048;
 
 const CHANGED_PRODUCTS_SQL = `

@@ -1,6 +1,9 @@
 // The storage format that the index writer and its readers share.
 const { RoaringBitmap32 } = require('roaring-wasm');
 
+/** Increase this when the tokenizer, the keys or the storage format change. It forces a rebuild. */
+const INDEX_FORMAT_VERSION = 2;
+
 /** Product ids are partitioned into segments, so an update rewrites at most 32 kB of a posting. */
 const SEGMENT_SIZE = 2 ** 18;
 
@@ -38,6 +41,7 @@ const toPrefixRange = (prefix) => [prefix, `${prefix}\u{10ffff}`];
 
 module.exports = {
   COLUMN_TYPES,
+  INDEX_FORMAT_VERSION,
   SEGMENT_SIZE,
   decodeBitmap,
   decodeColumn,

@@ -1,10 +1,12 @@
 // The part of the index that a server process keeps in memory for one catalog version.
 const { LRUCache } = require('lru-cache');
+const { AppError } = require('../../../utils/app-error');
+const { queueJob } = require('../../job-queue');
 const { loadDictionary } = require('../query/dictionary');
 const { EMPTY_SET, SetAlgebra } = require('../sets/set-algebra');
 const { loadBrands } = require('./brands');
 const { loadCategories } = require('./categories');
-const { decodeColumn } = require('./format');
+const { INDEX_FORMAT_VERSION, decodeColumn } = require('./format');
 const { ON_SALE_KEY, OUT_OF_STOCK_KEY } = require('./keys');
 const { readPostings } = require('./postings');
 const { buildStockChangesSql, updateOutOfStock } = require('./stock-changes');
@@ -36,8 +38,21 @@ async function loadColumns(tx, previous) {
   return { columns, columnsByRevision };
 }
 
+/** Queues a rebuild and throws a 503 error if the stored index has another format. */
+async function checkIndexFormat(db) {
+  const { formatVersion, lastIndexedId } = await db.one('SELECT * FROM search_state');
+  if (formatVersion === INDEX_FORMAT_VERSION || lastIndexedId === 0) return;
+  await queueJob(db, 'update-search-index', {}, { key: 'update-search-index' });
+  throw new AppError(
+    503,
+    'search_updating',
+    'Search is being updated. Try again in a few minutes.',
+  );
+}
+
 /** Loads a consistent snapshot of the index. `previous` is the snapshot that it replaces, if any. */
-function loadSnapshot(db, previous) {
+async function loadSnapshot(db, previous) {
+  await checkIndexFormat(db);
   return db.transaction(async (tx) => {
     await tx.run('SET TRANSACTION ISOLATION LEVEL REPEATABLE READ READ ONLY');
     const { version, specNames, lastIndexedId, ...stockState } = await tx.one(

@@ -1,5 +1,5 @@
 // The tokenizer for both products and queries. A change to its output requires a new
-// INDEX_FORMAT_VERSION (see update-index.js).
+// INDEX_FORMAT_VERSION (see storage/format.js).
 const { memoize } = require('./memoize');
 const { readNumber, readPitch } = require('./numbers');
 const { readUnit } = require('./units');
