@@ -1,16 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
 import { addToCart } from '../src/stores/cartActions';
 import { currentUserId, signIn, signOut } from '../src/stores/session';
+import { openDeepLink } from './support/device';
 import { renderApp, server, setOnline } from './support/renderApp';
 
 const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
-
-/** Delivers `url` to the running app, as the operating system does for a deep link. */
-function openDeepLink(url) {
-  const [, handleUrl] = Linking.addEventListener.mock.calls.at(-1);
-  return act(async () => handleUrl({ url }));
-}
 
 test('a rejected sign-in shows an inline error', async () => {
   await renderApp('/sign-in', { role: null });

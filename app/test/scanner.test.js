@@ -1,8 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import { openSettings } from 'expo-linking';
-import { AppState } from 'react-native';
 import { lookUpCachedCode } from '../src/stores/labelCache';
+import { setAppState } from './support/device';
 import { cameraPermission } from './support/fakeCamera';
 import { renderApp, server, setOnline } from './support/renderApp';
 import { expectServerCart } from './support/serverCart';
@@ -20,7 +20,6 @@ const findScrewQuantity = () => screen.findByLabelText('Quantity of Hex Head Cap
 async function openScanner({ path = '/scan', permission = 'granted' } = {}) {
   cameraPermission.status = permission;
   notificationAsync.mockClear();
-  AppState.addEventListener.mockClear();
   await renderApp(path);
   await waitFor(() => expect(lookUpCachedCode('BL-1042')).not.toBeNull());
 }
@@ -56,9 +55,7 @@ describe('camera permission', () => {
   test('a grant in Settings is detected on return to the foreground', async () => {
     await openScanner({ permission: 'denied' });
     cameraPermission.status = 'granted';
-    await act(async () => {
-      for (const [, listener] of AppState.addEventListener.mock.calls) listener('active');
-    });
+    await setAppState('active');
     expect(await findCamera()).toBeOnTheScreen();
   });
 

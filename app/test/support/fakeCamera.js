@@ -3,11 +3,11 @@ import { createPermissionHook } from 'expo';
 import { View } from 'react-native';
 
 /** `status` is the current permission. `promptResult` is the user's answer to the system prompt. */
-export const cameraPermission = { status: 'granted', promptResult: 'granted' };
+export const cameraPermission = { status: 'granted', canAskAgain: false, promptResult: 'granted' };
 
 async function getPermission() {
-  const { status } = cameraPermission;
-  return { status, granted: status === 'granted', canAskAgain: status !== 'denied' };
+  const { status, canAskAgain } = cameraPermission;
+  return { status, granted: status === 'granted', canAskAgain: status !== 'denied' || canAskAgain };
 }
 
 async function requestPermission() {

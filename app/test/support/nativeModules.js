@@ -1,6 +1,5 @@
 // Mocks of the native modules that every test needs.
 import { configure } from '@testing-library/react-native';
-import 'react-native-gesture-handler/jestSetup';
 
 process.env.EXPO_PUBLIC_API_URL = 'http://keyway.test';
 configure({ asyncUtilTimeout: 15_000 });
@@ -17,6 +16,15 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+// These two are hundreds of files to compile, and the app uses only their plain views.
+jest.mock('react-native-gesture-handler', () => ({ GestureHandlerRootView: 'View' }));
+jest.mock('react-native-svg', () => ({
+  __esModule: true,
+  default: 'Svg',
+  Circle: 'Circle',
+  G: 'G',
+  Path: 'Path',
+}));
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('expo-linking', () => ({
   createURL: (path) => `keyway:/${path}`,

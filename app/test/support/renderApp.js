@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { act, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { createApiStandIn } from '../../../dev/api-stand-in';
@@ -8,6 +8,7 @@ import '../../src/navigation/SignedInNavigator';
 import { queryClient } from '../../src/services/queryClient';
 import { signIn, signOut } from '../../src/stores/session';
 import { hideToast } from '../../src/stores/toast';
+import { SCREEN_SIZES, setScreenSize } from './device';
 
 /** The API stand-in, `{ state, fetch, addRoutes }`. It is recreated before each test. */
 export const server = {};
@@ -22,6 +23,11 @@ async function fetchFromStandIn(url, options) {
 }
 
 beforeEach(() => {
+  // The whole app runs on real timers, so polls and storage writes update it outside act().
+  // Testing Library still enables the act environment for each render and event.
+  global.IS_REACT_ACT_ENVIRONMENT = false;
+  jest.spyOn(console, 'error').mockClear();
+  jest.spyOn(console, 'warn').mockClear();
   Object.assign(server, createApiStandIn());
   global.fetch = fetchFromStandIn;
   // TanStack Query's garbage collection timers would keep Jest from exiting.
@@ -32,21 +38,28 @@ beforeEach(() => {
   });
 });
 
+// Testing Library has unmounted the app before this hook runs.
 afterEach(async () => {
-  await setOnline(true);
-  await act(async () => {
-    hideToast();
-    await signOut();
-  });
+  onlineManager.setOnline(true);
+  focusManager.setFocused(true);
+  hideToast();
+  await signOut();
   await AsyncStorage.clear();
+  expect(console.error).not.toHaveBeenCalled();
+  expect(console.warn).not.toHaveBeenCalled();
 });
 
 /** Renders the whole app at the deep link `path`. `role` is 'buyer', 'admin', or null to skip sign-in. */
-export async function renderApp(path = '/', { role = 'buyer' } = {}) {
+export async function renderApp(
+  path = '/',
+  { role = 'buyer', screenSize = SCREEN_SIZES.phone } = {},
+) {
+  setScreenSize(screenSize);
   if (role) await signIn('/auth/login', { email: `${role}@example.com` });
   Linking.getInitialURL.mockResolvedValue(`keyway:/${path}`);
   render(<App />);
-  await screen.findAllByRole('button');
+  // Start-up has no timers, so this runs it to the first screen.
+  await act(async () => {});
 }
 
 /** Unmounts the app and renders it again from the data in AsyncStorage. */
