@@ -119,10 +119,11 @@ test('quick order reads a CSV file that is not UTF-8', async () => {
 });
 
 test('a failed storage read at start-up offers a retry', async () => {
+  // React logs the error that the boundary catches.
+  console.error.mockImplementationOnce(() => {});
   AsyncStorage.getAllKeys.mockRejectedValueOnce(new Error('Database is locked'));
   await renderApp('/');
   expect(screen.getByText('Try again')).toBeOnTheScreen();
-  // React logs the error that the boundary caught.
   console.error.mockClear();
 });
 

@@ -1,4 +1,5 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Icon from '../components/Icon';
 import Text from '../components/Text';
 import Touchable from '../components/Touchable';
@@ -39,8 +40,14 @@ function RailLink({ entry: { name, title, icon }, route }) {
 
 export default function SideRail({ route }) {
   const user = useUser();
+  const insets = useSafeAreaInsets();
   return (
-    <ScrollView role="navigation" aria-label="Main" style={styles.rail}>
+    <ScrollView
+      role="navigation"
+      aria-label="Main"
+      style={styles.rail}
+      contentContainerStyle={{ paddingBottom: insets.bottom }}
+    >
       {RAIL_GROUPS.map((group, index) => (
         <View key={group[0].name} style={[styles.group, index > 0 && styles.ruled]}>
           {group

@@ -1,8 +1,12 @@
 import Constants from 'expo-constants';
 
-const bundleHost = Constants.expoConfig?.hostUri?.split(':')[0];
-
 /** A store build names its server. Otherwise it is on the machine that served the bundle. */
-export const SERVER_URL =
-  process.env.EXPO_PUBLIC_API_URL?.replace(/(\/api)?\/*$/, '') ??
-  `http://${bundleHost}:${process.env.EXPO_PUBLIC_API_PORT}`;
+function getServerUrl() {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+  if (apiUrl) return apiUrl.replace(/(\/api)?\/*$/, '');
+  const bundleHost = Constants.expoConfig?.hostUri?.split(':')[0];
+  if (!bundleHost) throw new Error('EXPO_PUBLIC_API_URL was not set when this app was built.');
+  return `http://${bundleHost}:${process.env.EXPO_PUBLIC_API_PORT}`;
+}
+
+export const SERVER_URL = getServerUrl();

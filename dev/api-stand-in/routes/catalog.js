@@ -36,6 +36,8 @@ module.exports = {
     };
   },
 
+  'POST /products/:sku/views': ({ params }) => ({ sku: params.sku }),
+
   'GET /categories': ({ state }) => ({
     items: [{ ...CATEGORY, productCount: listProductsOnSale(state).length }],
     nextCursor: null,

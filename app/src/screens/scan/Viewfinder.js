@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { CameraView } from 'expo-camera';
+import { useKeepAwake } from 'expo-keep-awake';
 import { useRef, useState } from 'react';
 import { Platform, StyleSheet, View, useWindowDimensions } from 'react-native';
 import IconButton from '../../components/IconButton';
@@ -23,6 +24,13 @@ function isOutsidePreview(cornerPoints, layout) {
   const centerX = cornerPoints.reduce((sum, { x }) => sum + x, 0) / cornerPoints.length;
   const centerY = cornerPoints.reduce((sum, { y }) => sum + y, 0) / cornerPoints.length;
   return centerX < 0 || centerX > layout.width || centerY < 0 || centerY > layout.height;
+}
+
+/** Scanning involves no touches, so the screen would otherwise lock. */
+function KeepAwakeCamera(props) {
+  // A browser may refuse the wake lock, and releasing it then rejects.
+  useKeepAwake('scanner', { suppressDeactivateWarnings: true });
+  return <CameraView {...props} />;
 }
 
 /** The live camera. It calls `onCode(text)` once each time a barcode comes into view. */
@@ -49,7 +57,7 @@ export default function Viewfinder({ hint, onCode, onHide, onMountError }) {
   return (
     <View style={[styles.viewfinder, { height: windowHeight * 0.27 }]} onLayout={handleLayout}>
       {isDecoderReady && isFocused && (
-        <CameraView
+        <KeepAwakeCamera
           testID="scanner-camera"
           style={StyleSheet.absoluteFill}
           facing="back"
