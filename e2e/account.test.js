@@ -8,7 +8,7 @@ const { getField, submitForm } = require('./support/sign-in');
 
 test('a new address appears in the list @phone', async ({ page, keyway, openAs }) => {
   await openAs(await keyway.addUser(), '/account/addresses');
-  await getButton(page, 'Add address').click();
+  await getButton(page, 'Add an address').click();
   await submitForm(
     page.getByRole('dialog'),
     {

@@ -66,7 +66,7 @@ test('deleting a list returns to Lists @phone', async ({ keyway, page, openAs })
 
   await page.getByRole('button', { name }).click();
   await getButton(page, 'Delete list').click();
-  await getButton(page, 'Delete').click();
+  await getButton(page.getByRole('dialog'), 'Delete list').click();
 
   await expect(getVisibleText(page, 'No personal lists yet')).toBeVisible();
   await expect.poll(() => getLists(buyer)).toEqual([]);

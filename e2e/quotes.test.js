@@ -10,7 +10,7 @@ test('a quote started from a list is submitted with its edits @desktop', async (
   const buyer = await keyway.addUser();
   await openAs(buyer, `/lists/${(await addList(keyway, buyer)).id}`);
 
-  await getButton(page, 'Request quote').click();
+  await getButton(page, 'Get a quote').click();
   await getButton(page, 'Start a new quote').click();
   await page.getByRole('textbox', { name: 'Note to the sales desk' }).fill('Needed by Friday');
   await page.getByRole('textbox', { name: /^Quantity of/ }).fill('500');

@@ -64,7 +64,7 @@ test('cached and uncached codes scanned offline reach the cart after reconnectin
   await page.getByRole('tab', { name: 'Scan' }).click();
   await expect(getQuantityInput(page, label.product)).toHaveValue('6');
   await typeCode(page, uncachedProduct.sku);
-  await expect(getVisibleText(page, 'Saved for later')).toBeVisible();
+  await expect(getVisibleText(page, 'Scan saved')).toBeVisible();
   await getButton(page, 'Send to cart').click();
   await expect(getVisibleText(page, '2 changes waiting')).toBeVisible();
   await context.setOffline(false);

@@ -150,7 +150,7 @@ describe('bin mode', () => {
     await openScanner();
     await setOnline(false);
     await scanBarcode('XX-0000');
-    await screen.findByText('Saved for later');
+    await screen.findByText('Scan saved');
     await setOnline(true);
     expect(await screen.findByText('Label not recognized')).toBeOnTheScreen();
   });

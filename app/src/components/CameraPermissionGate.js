@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+import { Space } from '../constants/theme';
 import useCameraAccess from '../hooks/useCameraAccess';
 import { UNBLOCK_INSTRUCTIONS, openCameraSettings } from '../services/cameraAccess';
 import Button from './Button';
@@ -45,9 +47,11 @@ export default function CameraPermissionGate({ purpose, alternative, children })
 
   const { action, ...explanation } = describeAccess(access, purpose);
   return (
-    <EmptyState {...explanation}>
+    <EmptyState {...explanation} style={styles.explanation}>
       <Button {...action} />
       {alternative}
     </EmptyState>
   );
 }
+
+const styles = StyleSheet.create({ explanation: { paddingVertical: Space.md } });

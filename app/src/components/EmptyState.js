@@ -6,9 +6,9 @@ import Row from './Row';
 import Text from './Text';
 
 /** Says why there is nothing here and what to do next. Children are its buttons. */
-export default function EmptyState({ icon, tone, title, message, children, ...props }) {
+export default function EmptyState({ icon, tone, title, message, style, children, ...props }) {
   return (
-    <Column style={styles.state} {...props}>
+    <Column style={[styles.state, style]} {...props}>
       <IconTile icon={icon} tone={tone} size={64} />
       <Column gap="xs">
         <Text variant="title" level={2} center>

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { formatCount, formatMoney } from '@keyway/rules/format';
 import { LINE_COLUMNS, READ_ONLY_COLUMNS, TOTAL_COLUMN } from '../constants/columns';
+import useRowLayout from '../hooks/useRowLayout';
 import IconButton from './IconButton';
 import Row from './Row';
 import Stepper from './Stepper';
@@ -16,6 +17,7 @@ export default function LineControls({
   onChangeQty,
   onRemove,
 }) {
+  const { isTable } = useRowLayout(isEditable ? LINE_COLUMNS : READ_ONLY_COLUMNS);
   return (
     <>
       <Row gap="xs" spread style={isEditable ? styles.quantity : styles.readOnlyQuantity}>
@@ -40,7 +42,11 @@ export default function LineControls({
           />
         )}
       </Row>
-      <Text variant="heading" color={product.discontinued ? 'quiet' : 'text'} style={styles.total}>
+      <Text
+        variant="heading"
+        color={product.discontinued ? 'quiet' : 'text'}
+        style={[styles.total, isTable && styles.totalColumn]}
+      >
         {formatMoney(qty * unitPriceCents)}
       </Text>
     </>
@@ -50,5 +56,6 @@ export default function LineControls({
 const styles = StyleSheet.create({
   quantity: { width: LINE_COLUMNS[0].width },
   readOnlyQuantity: { minWidth: READ_ONLY_COLUMNS[0].width },
-  total: { flexGrow: 1, minWidth: TOTAL_COLUMN.width, textAlign: 'right' },
+  total: { flexGrow: 1, textAlign: 'right' },
+  totalColumn: { minWidth: TOTAL_COLUMN.width },
 });

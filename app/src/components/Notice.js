@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { Radius, Tones } from '../constants/theme';
+import { Radius, Space, Tones } from '../constants/theme';
 import useAnnouncement from '../hooks/useAnnouncement';
 import Column from './Column';
 import Icon from './Icon';
@@ -32,10 +32,17 @@ export default function Notice({
           </Text>
         )}
         {Boolean(message) && <Text>{message}</Text>}
-        {children && <Row wrap>{children}</Row>}
+        {children && (
+          <Row wrap style={styles.actions}>
+            {children}
+          </Row>
+        )}
       </Column>
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ notice: { padding: 12, borderRadius: Radius.md } });
+const styles = StyleSheet.create({
+  notice: { padding: 12, borderRadius: Radius.md },
+  actions: { marginTop: Space.xs },
+});

@@ -1,10 +1,19 @@
+import { StyleSheet } from 'react-native';
+import Row from './Row';
 import Text from './Text';
 
-/** The line under a product's name: its brand, its SKU and the account's own number for it. */
-export default function PartNumbers({ product: { mfrName, sku, ownPartNo }, ...props }) {
+/** A product's brand, SKU and the account's own number. Each wraps whole, not at a hyphen. */
+export default function PartNumbers({ product: { mfrName, sku, ownPartNo }, ...textProps }) {
+  const labels = [mfrName, `SKU ${sku}`, ownPartNo && `Your no. ${ownPartNo}`].filter(Boolean);
   return (
-    <Text variant="small" color="quiet" {...props}>
-      {[mfrName, `SKU ${sku}`, ownPartNo && `Your no. ${ownPartNo}`].filter(Boolean).join(' · ')}
-    </Text>
+    <Row wrap gap="xs" style={styles.labels}>
+      {labels.map((label, index) => (
+        <Text key={index} variant="small" color="quiet" {...textProps}>
+          {index < labels.length - 1 ? `${label} ·` : label}
+        </Text>
+      ))}
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({ labels: { rowGap: 0 } });

@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Colors, Radius } from '../constants/theme';
 import { serverUrl } from '../services/http';
@@ -6,9 +7,11 @@ import Mark from './Mark';
 
 /** A square catalog picture of a fixed size, so that nothing moves when it arrives. */
 export default function Picture({ url, placeholderUrl, size, alt = '', style }) {
+  const [failedUrl, setFailedUrl] = useState(null);
+  const hasImage = Boolean(url) && url !== failedUrl;
   return (
-    <View style={[styles.frame, !url && styles.missing, { width: size, height: size }, style]}>
-      {url ? (
+    <View style={[styles.frame, !hasImage && styles.missing, { width: size, height: size }, style]}>
+      {hasImage ? (
         <Image
           source={serverUrl(url)}
           placeholder={placeholderUrl && serverUrl(placeholderUrl)}
@@ -18,6 +21,7 @@ export default function Picture({ url, placeholderUrl, size, alt = '', style }) 
           accessibilityLabel={alt}
           alt={alt}
           style={styles.image}
+          onError={placeholderUrl ? undefined : () => setFailedUrl(url)}
         />
       ) : (
         <Mark size={size * 0.4} color="border" />

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { ADD_BUTTON_COLUMNS, LINE_COLUMNS, PRICE_COLUMN } from '../constants/columns';
-import { Radius, Space } from '../constants/theme';
+import { Radius, Size, Space } from '../constants/theme';
 import useProductLink from '../hooks/useProductLink';
 import useRowLayout from '../hooks/useRowLayout';
 import AddButton from './AddButton';
@@ -12,6 +12,8 @@ import Row from './Row';
 import StockLevel from './StockLevel';
 import Text from './Text';
 import Touchable from './Touchable';
+
+const CORNER_BUTTON_WIDTH = 60;
 
 /**
  * The row for a product in any list. It links to the product, and has an add button unless `controls`
@@ -29,6 +31,9 @@ export default function ProductRow({
   hideStock,
 }) {
   const { isTable, hasPriceColumn } = useRowLayout(columns);
+  const hasAddButton = controls === undefined && !product.discontinued;
+  // In a narrow row the button lies over the link's corner, so the name gets the full width.
+  const hasCornerButton = hasAddButton && !isTable;
   const link = useProductLink(product);
   const price = <Price product={product} priceCents={priceCents} />;
 
@@ -41,29 +46,31 @@ export default function ProductRow({
             <>
               <Picture url={product.thumbnailUrl} size={isTable ? 72 : 64} />
               <Column fill style={styles.facts}>
-                <Text strong numberOfLines={3} color={hovered ? 'brand' : 'text'}>
+                <Text strong numberOfLines={4} color={hovered ? 'brand' : 'text'}>
                   {product.name}
                 </Text>
                 <PartNumbers product={product} />
-                {!hasPriceColumn && price}
-                {!hideStock && <StockLevel product={product} wanted={qty} />}
-                {typeof note === 'string' ? (
+                {typeof note === 'string' && (
                   <Text variant="small" color="brand">
                     {note}
                   </Text>
-                ) : (
-                  note
                 )}
+                <View style={[styles.facts, hasCornerButton && styles.besideCornerButton]}>
+                  {!hasPriceColumn && price}
+                  {!hideStock && <StockLevel product={product} wanted={qty} />}
+                  {typeof note !== 'string' && note}
+                </View>
               </Column>
             </>
           )}
         </Touchable>
         {hasPriceColumn && <View style={styles.price}>{price}</View>}
-        {controls === undefined && (
+        {isTable && controls === undefined && (
           <View style={styles.add}>
             <AddButton product={product} />
           </View>
         )}
+        {hasCornerButton && <AddButton product={product} icon={null} style={styles.cornerButton} />}
         {isTable && controls && <Row>{controls}</Row>}
       </Row>
       {!isTable && controls && (
@@ -83,4 +90,16 @@ const styles = StyleSheet.create({
   facts: { gap: 2 },
   price: { width: PRICE_COLUMN.width },
   add: { minWidth: ADD_BUTTON_COLUMNS[0].width },
+  besideCornerButton: {
+    minHeight: Size.touch,
+    justifyContent: 'center',
+    marginRight: CORNER_BUTTON_WIDTH,
+  },
+  cornerButton: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    width: CORNER_BUTTON_WIDTH,
+    paddingHorizontal: 0,
+  },
 });

@@ -4,7 +4,7 @@ import EmptyState from './EmptyState';
 import Loading from './Loading';
 
 const REFUSALS = {
-  403: { icon: 'lock-closed-outline', title: 'Not open to you' },
+  403: { icon: 'lock-closed-outline', title: 'For admins only' },
   404: { icon: 'help-circle-outline', title: 'Nothing here' },
 };
 

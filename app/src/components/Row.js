@@ -7,7 +7,7 @@ export default function Row({ gap = 'sm', wrap, spread, top, fill, style, ...pro
     <View
       style={[
         styles.row,
-        { gap: Space[gap] },
+        gapStyles[gap],
         wrap && styles.wrap,
         spread && styles.spread,
         top && styles.top,
@@ -18,6 +18,11 @@ export default function Row({ gap = 'sm', wrap, spread, top, fill, style, ...pro
     />
   );
 }
+
+// In a browser, an inline `gap` would override a `rowGap` or `columnGap` in `style`.
+const gapStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(Space).map(([name, gap]) => [name, { gap }])),
+);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },

@@ -13,9 +13,9 @@ import Container from './Container';
 import DesktopShell from './DesktopShell';
 import { linkingFor } from './linking';
 import { screenLayout } from './ScreenLayout';
+import { clearReturnPath, getReturnPath } from './returnPath';
 import { SCREENS } from './screens';
 import { TABS, isTab, stackOf } from './tabs';
-import { rememberWantedPath, wantedPath } from './wantedPath';
 
 const Tabs = createBottomTabNavigator();
 const Stack = createNativeStackNavigator();
@@ -101,17 +101,16 @@ function TabNavigator() {
   );
 }
 
+function getReturnState() {
+  const returnPath = getReturnPath();
+  return returnPath ? linking.getStateFromPath(returnPath) : undefined;
+}
+
 export default function SignedInNavigator({ userId }) {
-  const [initialState] = useState(() =>
-    wantedPath() ? linking.getStateFromPath(wantedPath()) : undefined,
-  );
+  const [initialState] = useState(getReturnState);
   if (!useSync(userId)) return null;
   return (
-    <Container
-      linking={linking}
-      initialState={initialState}
-      onReady={() => rememberWantedPath(null)}
-    >
+    <Container linking={linking} initialState={initialState} onReady={clearReturnPath}>
       <DesktopShell>
         <TabNavigator />
       </DesktopShell>

@@ -6,13 +6,13 @@ import screens from './areas/signedOut';
 import Container from './Container';
 import { linkingFor } from './linking';
 import { screenLayout } from './ScreenLayout';
-import { rememberWantedPath } from './wantedPath';
+import { saveReturnPath } from './returnPath';
 
 const Stack = createNativeStackNavigator();
 const SIGN_IN = { name: 'SignIn' };
 
 const linking = linkingFor(screens, (route, path) => {
-  if (!route) rememberWantedPath(path);
+  if (!route) saveReturnPath(path);
   return { routes: route && route.name !== SIGN_IN.name ? [SIGN_IN, route] : [route ?? SIGN_IN] };
 });
 

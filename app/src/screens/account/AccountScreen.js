@@ -8,7 +8,7 @@ import Screen from '../../components/Screen';
 import Section from '../../components/Section';
 import useGo from '../../hooks/useGo';
 import useIsDesktop from '../../hooks/useIsDesktop';
-import { rememberWantedPath } from '../../navigation/wantedPath';
+import { clearReturnPath } from '../../navigation/returnPath';
 import { confirm } from '../../stores/confirm';
 import { useQueue } from '../../stores/queue';
 import { refreshProfile, signOut, useUser } from '../../stores/session';
@@ -29,7 +29,7 @@ async function handleSignOut() {
   if (!(await confirmSignOut())) return;
   await signOut();
   // Otherwise the next sign-in would open the current URL instead of Home.
-  rememberWantedPath(null);
+  clearReturnPath();
 }
 
 function MenuGroup({ group }) {

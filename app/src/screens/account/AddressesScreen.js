@@ -32,7 +32,7 @@ export default function AddressesScreen() {
     if (isConfirmed) deletion.mutate(address);
   }
 
-  const addButton = <Button title="Add address" icon="add" onPress={() => setDialogProps({})} />;
+  const addButton = <Button title="Add an address" icon="add" onPress={() => setDialogProps({})} />;
   return (
     <>
       <ListScreen

@@ -30,7 +30,7 @@ export const PURCHASING_GROUP = {
     },
     {
       screen: 'PartNumbers',
-      icon: 'swap-horizontal-outline',
+      icon: 'bookmark-outline',
       title: 'Your part numbers',
       detail: 'Order by your company’s own numbers',
     },

@@ -49,7 +49,7 @@ export default function BinLabelDialog({ label, product, initialCode = '', onSav
           name="sku"
           nextName="defaultQty"
           label="Part number"
-          hint="A SKU, your own number, a UPC or the maker’s number"
+          hint="A SKU, your own number, a UPC or the manufacturer’s number"
           {...PART_NUMBER_INPUT_PROPS}
         />
       )}

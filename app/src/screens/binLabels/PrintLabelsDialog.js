@@ -33,7 +33,7 @@ export default function PrintLabelsDialog({ selection, labelCount, onClose }) {
         form={form}
         name="start"
         label="First label"
-        hint="On a part-used sheet, count across each row to the first free label."
+        hint="On a partly used sheet, count across each row to the first free label."
         inputMode="numeric"
         selectTextOnFocus
       />

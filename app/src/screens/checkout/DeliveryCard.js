@@ -1,10 +1,12 @@
-import { formatDeliveryEstimate, formatDeliveryFee } from '@keyway/rules/order-format';
+import {
+  DELIVERY_TITLES,
+  formatDeliveryEstimate,
+  formatDeliveryFee,
+} from '@keyway/rules/order-format';
 import Card from '../../components/Card';
 import Choice from '../../components/Choice';
 import Column from '../../components/Column';
 import Text from '../../components/Text';
-
-const OPTION_TITLES = { next_day: 'Next business day', standard: 'Standard, 2–5 business days' };
 
 export default function DeliveryCard({ options, form, onChange }) {
   const address = options.addresses.find(({ id }) => id === form.addressId);
@@ -21,7 +23,7 @@ export default function DeliveryCard({ options, form, onChange }) {
       <Choice
         key={option}
         role="radio"
-        title={OPTION_TITLES[option]}
+        title={DELIVERY_TITLES[option]}
         detail={isAvailable ? formatDeliveryEstimate(estimate) : 'Not available for this address'}
         trailing={isAvailable ? fee : null}
         disabled={!isAvailable}

@@ -14,7 +14,7 @@ export default function FlaggedLine({ product, message, color = 'warning', child
       <Row top style={styles.product}>
         <Picture url={product.thumbnailUrl} size={48} />
         <Column gap="none" fill>
-          <Text strong numberOfLines={2}>
+          <Text strong numberOfLines={4}>
             {product.name}
           </Text>
           <Text color={color}>{message}</Text>

@@ -52,7 +52,8 @@ function PlacedOrder({ order }) {
   const user = useUser();
   const isDesktop = useIsDesktop();
   const heading = `Order ${order.number} is placed`;
-  const receipt = user.prefs.notifyOrders
+  const isMailed = order.userId === user.id && user.prefs.notifyOrders;
+  const receipt = isMailed
     ? `A confirmation is on its way to ${user.email}.`
     : 'You can follow it in your orders.';
   useAnnouncement(heading);

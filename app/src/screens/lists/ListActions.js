@@ -18,7 +18,7 @@ export default function ListActions({ list }) {
       message: list.shared
         ? `${list.name} will be deleted for everyone in your company.`
         : `${list.name} will be deleted on all your devices.`,
-      confirmTitle: 'Delete',
+      confirmTitle: 'Delete list',
       danger: true,
     });
     if (!isConfirmed) return;

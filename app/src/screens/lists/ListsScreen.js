@@ -78,7 +78,7 @@ export default function ListsScreen({ navigation, route }) {
         renderItem={(list) => (
           <ListRow
             list={list}
-            imageCount={isDesktop ? 6 : 2}
+            imageCount={isDesktop ? 6 : 1}
             onPress={() => go('List', { id: list.id })}
           />
         )}

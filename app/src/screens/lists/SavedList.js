@@ -91,7 +91,7 @@ export default function SavedList({ list, onRefresh }) {
         />
       )}
       <AddToQuoteButton
-        title="Request quote"
+        title="Get a quote"
         items={quotedItems}
         disabled={quotedItems.length === 0}
         fill={!isDesktop}

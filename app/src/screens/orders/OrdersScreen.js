@@ -1,5 +1,3 @@
-import { keepPreviousData } from '@tanstack/react-query';
-import { useState } from 'react';
 import { plural } from '@keyway/rules/format';
 import { ORDER_STATUS_TITLES } from '@keyway/rules/order-format';
 import Button from '../../components/Button';
@@ -7,10 +5,9 @@ import EmptyState from '../../components/EmptyState';
 import FilterField from '../../components/FilterField';
 import ListScreen from '../../components/ListScreen';
 import Picture from '../../components/Picture';
-import useDebounced from '../../hooks/useDebounced';
+import useFilteredList from '../../hooks/useFilteredList';
 import useGo from '../../hooks/useGo';
-import usePagedQuery from '../../hooks/usePagedQuery';
-import SummaryRow from './SummaryRow';
+import SummaryRow, { SummaryHeading } from './SummaryRow';
 
 const STATUS_PILL_PROPS = {
   pending_payment: { tone: 'warning' },
@@ -59,20 +56,13 @@ function NoOrders({ isSearch }) {
 }
 
 export default function OrdersScreen() {
-  const [searchText, setSearchText] = useState('');
-  const q = useDebounced(searchText.trim());
-  const query = usePagedQuery('/orders', { q }, { placeholderData: keepPreviousData });
+  const { query, q, fieldProps } = useFilteredList('/orders');
   return (
     <ListScreen
       title="Orders"
       query={query}
-      top={
-        <FilterField
-          label="Search by order, PO, job or part"
-          value={searchText}
-          onChangeText={setSearchText}
-        />
-      }
+      top={<FilterField label="Search by order, PO, job or part" {...fieldProps} />}
+      heading={<SummaryHeading title="Order" />}
       renderItem={(order) => <OrderRow order={order} />}
       empty={<NoOrders isSearch={q !== ''} />}
     />

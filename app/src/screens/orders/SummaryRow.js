@@ -6,11 +6,32 @@ import Pill from '../../components/Pill';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
+import { Colors } from '../../constants/theme';
 import useIsDesktop from '../../hooks/useIsDesktop';
 
 const TABLE_MIN_WINDOW_WIDTH = 1150;
+const CHEVRON_SIZE = 18;
 
 const Detail = (props) => <Text variant="small" color="quiet" numberOfLines={1} {...props} />;
+
+const ColumnTitle = (props) => <Text variant="tiny" color="quiet" {...props} />;
+
+/** The column titles over SummaryRows, where those form a table. `title` is the first one. */
+export function SummaryHeading({ title }) {
+  if (!useIsDesktop(TABLE_MIN_WINDOW_WIDTH)) return null;
+  return (
+    <View aria-hidden style={[styles.row, styles.heading]}>
+      <View style={styles.leadingCell} />
+      <ColumnTitle style={styles.titleCell}>{title}</ColumnTitle>
+      <Column fill>
+        <ColumnTitle>Items</ColumnTitle>
+      </Column>
+      <ColumnTitle style={styles.statusCell}>Status</ColumnTitle>
+      <ColumnTitle style={styles.totalCell}>Total</ColumnTitle>
+      <View style={styles.chevronCell} />
+    </View>
+  );
+}
 
 /**
  * A list row for `record`, an order or approval request. `status` holds the props of its Pill and
@@ -28,7 +49,7 @@ export default function SummaryRow({
   const isTable = useIsDesktop(TABLE_MIN_WINDOW_WIDTH);
   const { poNumber, jobName, buyerName } = record;
   const date = formatDate(record.placedAt ?? record.createdAt);
-  const reference = [poNumber, jobName].filter(Boolean).join(' · ');
+  const reference = [buyerName, poNumber, jobName].filter(Boolean).join(' · ');
 
   const tableCells = (
     <>
@@ -38,7 +59,7 @@ export default function SummaryRow({
       </Column>
       <Column gap="none" fill>
         <Text numberOfLines={1}>{contents}</Text>
-        <Detail>{[buyerName, reference].filter(Boolean).join(' · ')}</Detail>
+        <Detail>{reference}</Detail>
       </Column>
       <View style={styles.statusCell}>
         <Pill {...status} />
@@ -56,25 +77,28 @@ export default function SummaryRow({
         <Text strong>{formatMoney(totalCents)}</Text>
       </Row>
       <Detail color="text">{contents}</Detail>
-      {reference !== '' && <Detail>{reference}</Detail>}
+      <Detail numberOfLines={2}>{reference}</Detail>
       <Row>
         <Pill {...status} />
-        <Detail>{`${date} · ${buyerName}`}</Detail>
+        <Detail>{date}</Detail>
       </Row>
     </Column>
   );
 
   return (
     <Touchable role="link" style={styles.row} onPress={onPress}>
-      {leading}
+      <View style={styles.leadingCell}>{leading}</View>
       {isTable ? tableCells : stackedCells}
-      <Icon name="chevron-forward" size={18} />
+      <Icon name="chevron-forward" size={CHEVRON_SIZE} />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 12 },
+  heading: { borderBottomWidth: 1, borderColor: Colors.border },
+  leadingCell: { width: 56, alignItems: 'center' },
+  chevronCell: { width: CHEVRON_SIZE },
   stack: { gap: 3 },
   titleCell: { width: 140 },
   statusCell: { width: 140, alignItems: 'flex-start' },

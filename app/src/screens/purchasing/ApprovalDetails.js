@@ -98,9 +98,9 @@ export default function ApprovalDetails({ approval, onRefresh }) {
                 <Text selectable>{note}</Text>
               </Card>
             )}
-            <OrderFactsCard order={approval} />
           </>
         }
+        bottom={<OrderFactsCard order={approval} />}
         mainActions={renderMainActions()}
       />
       {openDialog === 'approve' && (

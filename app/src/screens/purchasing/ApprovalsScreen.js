@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { plural } from '@keyway/rules/format';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
@@ -8,7 +7,7 @@ import Segments from '../../components/Segments';
 import useGo from '../../hooks/useGo';
 import usePagedQuery from '../../hooks/usePagedQuery';
 import { useUser } from '../../stores/session';
-import SummaryRow from '../orders/SummaryRow';
+import SummaryRow, { SummaryHeading } from '../orders/SummaryRow';
 import { STATUS_STYLES } from './approvalStatus';
 
 const TABS = [
@@ -32,10 +31,10 @@ function ApprovalRow({ approval }) {
   );
 }
 
-export default function ApprovalsScreen() {
+export default function ApprovalsScreen({ navigation, route }) {
   const go = useGo();
   const isAdmin = useUser().role === 'admin';
-  const [status, setStatus] = useState('pending');
+  const status = route.params?.tab === 'closed' ? 'closed' : 'pending';
   const query = usePagedQuery('/approvals', { status });
   const emptyMessage = isAdmin
     ? 'When an order is over a buyer’s spending limit, it comes here for you to approve.'
@@ -55,7 +54,15 @@ export default function ApprovalsScreen() {
           />
         )
       }
-      top={<Segments label="Requests" options={TABS} value={status} onChange={setStatus} />}
+      top={
+        <Segments
+          label="Requests"
+          options={TABS}
+          value={status}
+          onChange={(tab) => navigation.setParams({ tab })}
+        />
+      }
+      heading={<SummaryHeading title="Request" />}
       renderItem={(approval) => <ApprovalRow approval={approval} />}
       empty={
         <EmptyState

@@ -64,7 +64,7 @@ export default function QuickOrderScreen() {
   return (
     <Screen
       title="Quick order"
-      subtitle={isDesktop && 'Enter SKUs, your own part numbers, UPCs or makers’ numbers.'}
+      subtitle={isDesktop && 'Enter SKUs, your own part numbers, UPCs or manufacturers’ numbers.'}
       actions={
         filledRowCount > 0 && (
           <Button

@@ -27,7 +27,7 @@ function DeleteDraftButton({ quoteId, disabled }) {
     const isConfirmed = await confirm({
       title: 'Delete this draft?',
       message: 'It will be deleted for everyone in your company.',
-      confirmTitle: 'Delete',
+      confirmTitle: 'Delete draft',
       danger: true,
     });
     if (isConfirmed) deleteAction.mutate();

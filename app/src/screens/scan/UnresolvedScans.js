@@ -24,7 +24,7 @@ function describeScan({ status, destination, candidates, product }, isOnline) {
     return {
       tone: 'quiet',
       icon: 'time-outline',
-      title: isOnline ? 'Saved. Checking…' : 'Saved for later',
+      title: isOnline ? 'Saved. Checking…' : 'Scan saved',
       message: isOnline ? null : `It goes to the ${destination} once you are back online.`,
     };
   }

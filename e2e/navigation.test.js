@@ -1,0 +1,53 @@
+const { placeOrder } = require('../server/test/support/orders');
+const { expect, getButton, test } = require('./support/fixtures');
+const { submitForm } = require('./support/sign-in');
+
+test('the back button of a deep-linked order opens the order list @phone', async ({
+  keyway,
+  page,
+  openAs,
+}) => {
+  const buyer = await keyway.addUser();
+  const order = await placeOrder(buyer, [await keyway.addProduct()]);
+  await openAs(buyer, `/orders/${order.id}`);
+
+  await getButton(page, 'Back').click();
+
+  await expect(page).toHaveURL('/orders');
+});
+
+test('a product link opens a new tab on a modified click @desktop', async ({
+  keyway,
+  page,
+  context,
+  openAs,
+}) => {
+  const buyer = await keyway.addUser();
+  const product = await keyway.addProduct();
+  await buyer.addToCart(product.sku);
+  await openAs(buyer, '/cart');
+
+  const [newPage] = await Promise.all([
+    context.waitForEvent('page'),
+    page.getByRole('link', { name: product.name }).click({ modifiers: ['ControlOrMeta'] }),
+  ]);
+
+  await expect(newPage.getByRole('heading', { name: product.name })).toBeVisible();
+  await expect(page).toHaveURL('/cart');
+});
+
+test('a link opened while signed out survives a reload of the sign-in screen @desktop', async ({
+  keyway,
+  page,
+  setRandomPassword,
+}) => {
+  const buyer = await keyway.addUser();
+  const password = await setRandomPassword(buyer);
+  await page.goto('/quotes');
+  await expect(page).toHaveURL('/sign-in');
+  await page.reload();
+
+  await submitForm(page, { Email: buyer.email, Password: password }, 'Sign in');
+
+  await expect(page).toHaveURL('/quotes');
+});
