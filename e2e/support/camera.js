@@ -36,6 +36,10 @@ async function writeVideo(filePath, scenes) {
   await fs.writeFile(filePath, chunks);
 }
 
+function getCameraArgs(videoPath) {
+  return ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${videoPath}`];
+}
+
 const test = fixtures.test.extend({
   videoPath: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
@@ -50,13 +54,7 @@ const test = fixtures.test.extend({
   ],
 
   launchOptions: [
-    ({ videoPath }, use) =>
-      use(
-        chromiumOptions([
-          '--use-fake-device-for-media-stream',
-          `--use-file-for-fake-video-capture=${videoPath}`,
-        ]),
-      ),
+    ({ videoPath }, use) => use(chromiumOptions(getCameraArgs(videoPath))),
     { scope: 'worker' },
   ],
 
@@ -68,4 +66,4 @@ const test = fixtures.test.extend({
     }),
 });
 
-module.exports = { ...fixtures, test };
+module.exports = { ...fixtures, test, getCameraArgs, writeVideo };

@@ -15,12 +15,12 @@ function describeDelivery({ delivery, stockQty }) {
   const { option, feeCents, postalCode } = delivery;
   if (!postalCode) {
     return {
-      title: 'Free next day to most areas',
+      title: 'Arrives next day in most areas · Free',
       detail: 'Add an address at checkout for a date.',
     };
   }
   const detail = formatDeliveryEstimate(delivery);
-  if (option === 'next_day') return { title: `Free next day delivery to ${postalCode}`, detail };
+  if (option === 'next_day') return { title: `Arrives next day in ${postalCode} · Free`, detail };
   return { title: `2–5 business days to ${postalCode} · ${formatMoney(feeCents)}`, detail };
 }
 

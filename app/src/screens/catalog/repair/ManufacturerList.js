@@ -20,7 +20,7 @@ function NoManufacturers({ q }) {
         title="No repair parts are listed yet"
         message="Tell us the make and model, and we will track the part down."
       >
-        <Button title="Ask support" onPress={() => go('Support')} />
+        <Button title="Contact support" onPress={() => go('Support')} />
       </EmptyState>
     );
   }

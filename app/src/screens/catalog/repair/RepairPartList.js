@@ -52,7 +52,7 @@ export default function RepairPartList({ manufacturer, initialText }) {
           message="Check the model on the nameplate, or type only its first few characters."
         >
           <Button title="Search the whole catalog" onPress={() => go('Search', { q })} />
-          <Button title="Ask support" variant="outline" onPress={() => go('Support')} />
+          <Button title="Contact support" variant="outline" onPress={() => go('Support')} />
         </EmptyState>
       }
     />

@@ -25,7 +25,7 @@ export default function NoResults({ q }) {
       message="Try another name or part number, or ask us and we will track it down."
     >
       <Button title="Browse categories" onPress={() => go('Categories')} />
-      <Button title="Ask support" variant="outline" onPress={() => go('Support')} />
+      <Button title="Contact support" variant="outline" onPress={() => go('Support')} />
     </EmptyState>
   );
 }
