@@ -9,6 +9,7 @@ const ICONS_BY_PATH = {
   'app/assets/adaptive-icon.png': { size: 1024, scale: 0.46, color: '#FFFFFF' },
   'app/assets/splash.png': { size: 512, scale: 1, color: BRAND_COLOR },
   'app/assets/favicon.png': { size: 96, scale: 1, color: BRAND_COLOR },
+  'app/public/splash.png': { size: 192, scale: 1, color: BRAND_COLOR },
   'server/assets/mail-mark.png': { size: 96, scale: 1, color: '#FFFFFF' },
 };
 

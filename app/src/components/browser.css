@@ -11,3 +11,13 @@ textarea:focus-visible,
   outline: none;
   box-shadow: none;
 }
+
+/* The browser's splash screen, which the first screen covers. */
+#root {
+  background: #f6f8f9 url('/splash.png') center / 64px no-repeat;
+}
+
+/* React Native for Web resets this only once its script runs, which would move the splash screen. */
+body {
+  margin: 0;
+}

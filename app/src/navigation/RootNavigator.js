@@ -1,11 +1,10 @@
 import { reloadAppAsync } from 'expo';
-import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import CrashBoundary from '../components/CrashBoundary';
 import Loading from '../components/Loading';
-import { FONT_FILES } from '../constants/fonts';
 import { watchConnection } from '../services/connection';
+import { useFontStatus } from '../stores/fonts';
 import { resumeSession, useSession } from '../stores/session';
 import SignedOutNavigator from './SignedOutNavigator';
 
@@ -22,8 +21,8 @@ function useSignedInBundle(wanted) {
 }
 
 function Navigators() {
-  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
-  const ready = useSession((state) => state.ready) && (fontsLoaded || fontError !== null);
+  const areFontsSettled = useFontStatus((state) => state.isSettled);
+  const ready = useSession((state) => state.ready) && areFontsSettled;
   const userId = useSession((state) => state.user?.id);
   const { default: SignedInNavigator } = useSignedInBundle(ready || userId !== undefined);
   const [hasHadSession, setHasHadSession] = useState(false);
