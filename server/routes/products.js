@@ -20,9 +20,14 @@ module.exports = function createProductRouter(dependencies) {
   router.param('sku', validateSkuParam);
 
   router.get('/:sku', async (req, res) => {
-    const product = await getProduct(dependencies, req.user, req.params.sku);
-    dependencies.views.recordView(req.user.id, product.sku);
-    reply(res, product);
+    reply(res, await getProduct(dependencies, req.user, req.params.sku));
+  });
+
+  // Separate from the GET, because the app prefetches products that the user then does not open.
+  router.post('/:sku/views', async (req, res) => {
+    const { sku } = await getProduct(dependencies, req.user, req.params.sku);
+    dependencies.views.recordView(req.user.id, sku);
+    reply(res, { sku });
   });
 
   // Separate from the product, because it takes four queries and the page shows it last.

@@ -62,7 +62,7 @@ describe('suggestions', () => {
 
   test('a product view suggests that product and its category', async () => {
     const belts = [await addSku({ category: 'Belts' }), await addSku({ category: 'Belts' })];
-    await buyer.get(`/products/${belts[0]}`).expect(200);
+    await buyer.post(`/products/${belts[0]}/views`).expect(200);
     assert.deepEqual(await getSuggestions(buyer), [
       [belts[0], 'You viewed this recently'],
       [belts[1], 'You browsed Belts'],
@@ -71,7 +71,7 @@ describe('suggestions', () => {
 
   test('a discontinued product is not suggested', async () => {
     const sku = await addSku({ discontinued: true });
-    await buyer.get(`/products/${sku}`).expect(200);
+    await buyer.post(`/products/${sku}/views`).expect(200);
     assert.deepEqual(await getSuggestions(buyer), []);
   });
 

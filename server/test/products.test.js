@@ -108,9 +108,15 @@ describe('catalog routes', () => {
       );
     });
 
-    test('records the view', async () => {
+    test('records no view, because the request may be a prefetch', async () => {
       const viewer = await keyway.addUser();
       await getData('/products/SEAL1', viewer);
+      assert.deepEqual(await keyway.dependencies.views.getViewedSkus(viewer.id), []);
+    });
+
+    test('records a view for a POST to /views', async () => {
+      const viewer = await keyway.addUser();
+      await viewer.post('/products/SEAL1/views').expect(200);
       assert.deepEqual(await keyway.dependencies.views.getViewedSkus(viewer.id), ['SEAL1']);
     });
 

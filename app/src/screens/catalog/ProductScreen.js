@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import Card from '../../components/Card';
 import Divider from '../../components/Divider';
 import Price from '../../components/Price';
@@ -8,6 +8,7 @@ import Screen from '../../components/Screen';
 import useApiQuery from '../../hooks/useApiQuery';
 import useIsDesktop from '../../hooks/useIsDesktop';
 import { knownProduct, productPath } from '../../hooks/useProductLink';
+import { api } from '../../services/api';
 import AddToListButton from '../lists/AddToListButton';
 import AddToQuoteButton from '../quotes/AddToQuoteButton';
 import ProductCribActions from '../scan/ProductCribActions';
@@ -34,6 +35,11 @@ function ProductPage({ product, query }) {
   const isDesktop = useIsDesktop();
   const [chosenQty, setChosenQty] = useState(null);
   const qty = chosenQty ?? product.packQty;
+
+  useEffect(() => {
+    // A lost view affects only Home's suggestions, so a failure is not shown.
+    api.post(`${productPath(product.sku)}/views`).catch(() => {});
+  }, [product.sku]);
 
   const cartControls = !product.discontinued && (
     <AddToCartControls product={product} qty={qty} onQtyChange={setChosenQty} />
