@@ -1,13 +1,21 @@
 const fs = require('node:fs');
 const path = require('node:path');
-const compression = require('compression');
 const express = require('express');
+const expressStaticGzip = require('express-static-gzip');
 const { ROOT } = require('../config/settings');
 
 const WEB_BUILD = path.join(ROOT, 'app/dist');
 
 // These files carry a hash of their content in their name.
 const FOREVER = { immutable: true, maxAge: '1y', index: false };
+
+// The build writes a .br and a .gz copy beside each large file.
+const PRECOMPRESSED_OPTIONS = {
+  enableBrotli: true,
+  orderPreference: ['br'],
+  index: false,
+  serveStatic: FOREVER,
+};
 
 const productPictures = (settings) =>
   express.static(path.join(settings.mediaDir, 'products'), {
@@ -25,11 +33,9 @@ function createWebAppRouter() {
   const router = express.Router();
   if (!fs.existsSync(path.join(WEB_BUILD, 'index.html'))) return router;
 
-  router.use(compression());
   for (const directory of ['/_expo', '/assets']) {
-    router.use(directory, express.static(path.join(WEB_BUILD, directory), FOREVER), (req, res) =>
-      res.sendStatus(404),
-    );
+    const serveFiles = expressStaticGzip(path.join(WEB_BUILD, directory), PRECOMPRESSED_OPTIONS);
+    router.use(directory, serveFiles, (req, res) => res.sendStatus(404));
   }
   router.use(express.static(WEB_BUILD, { index: false }));
   router.get('/{*screen}', sendIndexPage);
