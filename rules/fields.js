@@ -18,10 +18,14 @@ const text =
     return pattern && !pattern.test(value.trim()) ? message : undefined;
   };
 
+// Rejects misplaced dots and the invisible characters of a pasted address, as SMTP servers do.
+const EMAIL_PATTERN =
+  /^(?!\.|.*\.[.@])[^\s\p{Cc}\p{Cf}@,;:<>"()[\]\\]+@[\p{L}\p{N}-]+(\.[\p{L}\p{N}-]+)+$/u;
+
 const email = (label = 'Email', options) =>
   text(label, {
     max: 254,
-    pattern: /^[^\s@,;:<>"()[\]\\]+@[^\s@,;:<>"()[\]\\]+\.[^\s@,;:<>"()[\]\\.]+$/,
+    pattern: EMAIL_PATTERN,
     message: 'Enter an email address such as name@company.com.',
     ...options,
   });
