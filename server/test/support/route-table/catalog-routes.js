@@ -27,6 +27,7 @@ module.exports = {
   'GET /products': { prepare: prepareSearch },
   'GET /products/:sku': { prepare: () => ({ params: { sku: SKU } }) },
   'GET /products/:sku/sizes': { prepare: () => ({ params: { sku: SKU } }) },
+  'POST /products/:sku/views': { prepare: () => ({ params: { sku: SKU } }) },
   'GET /categories': {
     prepare: async ({ user }) => ({
       query: { parentId: await getCategoryId(user), maxLevel: '4' },
