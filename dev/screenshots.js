@@ -16,13 +16,14 @@ const { DEMO_LOGINS, DEMO_PASSWORD } = require('./seed/logins');
 const OUTPUT_DIRECTORY = path.join(ROOT, 'docs/images');
 const PHONE_VIEWPORT = { width: 390, height: 844 };
 const DESKTOP_VIEWPORT = { width: 1440, height: 900 };
-const SCALE_FACTOR = 2;
-const STRIP_GAP = 48;
+const SCALE_FACTOR = 1.5;
+const STRIP_GAP = 36;
 const IMAGE_LOAD_DELAY_MS = 1500;
 const SEARCH_PATH = '/search?q=ball+valve';
+const BARCODE_OPTIONS = { scale: 2, height: 18, paddingbottom: 16 };
 const CAMERA_SCENES = [
-  { text: 'BL-1044', seconds: 3 },
-  { text: 'BL-1042', seconds: 30 },
+  { text: 'BL-1044', seconds: 3, barcodeOptions: BARCODE_OPTIONS },
+  { text: 'BL-1042', seconds: 30, barcodeOptions: BARCODE_OPTIONS },
 ];
 
 /** Returns a screenshot of `page`, with a border, once `expectedText` is visible. */

@@ -51,3 +51,14 @@ test('a link opened while signed out survives a reload of the sign-in screen @de
 
   await expect(page).toHaveURL('/quotes');
 });
+
+test('a screen that throws offers a way back @desktop', async ({ keyway, page, openAs }) => {
+  const malformedResponse = { json: { success: true, data: { items: [{ id: '1' }] } } };
+  await page.route('**/api/orders*', (route) => route.fulfill(malformedResponse));
+  await openAs(await keyway.addUser(), '/lists');
+
+  await page.getByRole('link', { name: 'Orders' }).click();
+  await getButton(page, 'Go back').click();
+
+  await expect(page.getByRole('heading', { name: 'Lists', exact: true })).toBeVisible();
+});

@@ -15,8 +15,8 @@ const NEUTRAL_CHROMA = Buffer.alloc((WIDTH * HEIGHT) / 2, 128);
 // Chromium loops the file, so it ends with enough blank frames for a test to finish.
 const TRAILING_SCENE = { seconds: 90 };
 
-async function renderBarcodeLuma({ text, symbology = 'code128' }) {
-  const barcode = await bwipjs.toBuffer({ bcid: symbology, text, scale: 3 });
+async function renderBarcodeLuma({ text, symbology = 'code128', barcodeOptions }) {
+  const barcode = await bwipjs.toBuffer({ bcid: symbology, text, scale: 3, ...barcodeOptions });
   return sharp({ create: { width: WIDTH, height: HEIGHT, channels: 3, background: 'white' } })
     .composite([{ input: barcode }])
     .extractChannel('red')
@@ -24,7 +24,7 @@ async function renderBarcodeLuma({ text, symbology = 'code128' }) {
     .toBuffer();
 }
 
-/** Writes a Y4M video. A scene is `{ seconds, text?, symbology? }`, and is blank without `text`. */
+/** Writes a Y4M video. A scene is `{ seconds, text?, symbology?, barcodeOptions? }`, and is blank without `text`. */
 async function writeVideo(filePath, scenes) {
   const chunks = [VIDEO_HEADER];
   for (const scene of [...scenes, TRAILING_SCENE]) {

@@ -69,6 +69,13 @@ describe('suggestions', () => {
     ]);
   });
 
+  test('products without a category are not suggested for each other', async () => {
+    const sku = await addSku({ category: 'Other products' });
+    await addSku({ category: 'Other products' });
+    await placeOrder(buyer, [{ sku }]);
+    assert.deepEqual(await getSuggestions(buyer), []);
+  });
+
   test('a discontinued product is not suggested', async () => {
     const sku = await addSku({ discontinued: true });
     await buyer.post(`/products/${sku}/views`).expect(200);

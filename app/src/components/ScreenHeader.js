@@ -8,6 +8,9 @@ import IconButton from './IconButton';
 import Row from './Row';
 import Text from './Text';
 
+/** The header does not scroll, so larger text would leave little room for the content. */
+const MAX_FONT_SCALE = 1.3;
+
 /** A screen's title between its back button and its actions. `content` takes the title's place. */
 export default function ScreenHeader({ title, subtitle, content, actions }) {
   const navigation = useNavigation();
@@ -33,12 +36,18 @@ export default function ScreenHeader({ title, subtitle, content, actions }) {
             <Text
               variant={isDesktop ? 'display' : 'title'}
               level={1}
-              numberOfLines={isDesktop ? 2 : 1}
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
             >
               {title}
             </Text>
             {Boolean(subtitle) && (
-              <Text variant={isDesktop ? 'body' : 'small'} color="quiet" numberOfLines={1}>
+              <Text
+                variant={isDesktop ? 'body' : 'small'}
+                color="quiet"
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+              >
                 {subtitle}
               </Text>
             )}

@@ -1,4 +1,5 @@
 // Suggestions from one user's recent orders and views, and from the categories of those products.
+const { UNCATEGORIZED_NAME } = require('../catalog/import/write-categories');
 const { productRowSql, toProductRow } = require('../product-rows');
 
 const RECENT_ORDER_COUNT = 3;
@@ -70,7 +71,10 @@ function interleaveArrays(arrays) {
 
 /** `pastAction` is how the user came to the categories of `sources`: 'ordered from' or 'browsed'. */
 function buildRelatedSuggestions(sources, pastAction) {
-  const suggestionsBySource = sources.map(({ categoryName, relatedProducts }) =>
+  const categorizedSources = sources.filter(
+    ({ categoryName }) => categoryName !== UNCATEGORIZED_NAME,
+  );
+  const suggestionsBySource = categorizedSources.map(({ categoryName, relatedProducts }) =>
     relatedProducts.map((product) => ({ product, reason: `You ${pastAction} ${categoryName}` })),
   );
   // Reversed, so that a product is not shown next to the similar one that it came from.

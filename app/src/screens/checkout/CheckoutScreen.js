@@ -1,9 +1,11 @@
+import { useEffect } from 'react';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import Loading from '../../components/Loading';
 import QueryState from '../../components/QueryState';
 import Screen from '../../components/Screen';
 import useGo from '../../hooks/useGo';
+import { hideToast } from '../../stores/toast';
 import CheckoutForm from './CheckoutForm';
 import useCheckout from './useCheckout';
 import useCheckoutSubmission from './useCheckoutSubmission';
@@ -44,6 +46,10 @@ function EmptyCartState({ checkout, submission }) {
 export default function CheckoutScreen() {
   const checkout = useCheckout();
   const submission = useCheckoutSubmission();
+  // An earlier toast's Undo would lie next to the submit button, and change the cart.
+  useEffect(() => {
+    hideToast();
+  }, []);
 
   if (submission.isUnconfirmed) {
     return (

@@ -34,7 +34,12 @@ export default function ProductCard({ product, reason, qty, showsImage, style })
                 {reason}
               </Text>
             )}
-            <Text variant="small" strong numberOfLines={3} color={hovered ? 'brand' : 'text'}>
+            <Text
+              variant="small"
+              strong
+              numberOfLines={showsImage ? 3 : 5}
+              color={hovered ? 'brand' : 'text'}
+            >
               {product.name}
             </Text>
             <PartNumbers product={{ sku: product.sku }} numberOfLines={1} />

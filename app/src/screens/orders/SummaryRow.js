@@ -49,7 +49,7 @@ export default function SummaryRow({
   const isTable = useIsDesktop(TABLE_MIN_WINDOW_WIDTH);
   const { poNumber, jobName, buyerName } = record;
   const date = formatDate(record.placedAt ?? record.createdAt);
-  const reference = [buyerName, poNumber, jobName].filter(Boolean).join(' · ');
+  const reference = [poNumber, jobName, buyerName].filter(Boolean).join(' · ');
 
   const tableCells = (
     <>
@@ -77,7 +77,7 @@ export default function SummaryRow({
         <Text strong>{formatMoney(totalCents)}</Text>
       </Row>
       <Detail color="text">{contents}</Detail>
-      <Detail numberOfLines={2}>{reference}</Detail>
+      <Detail>{reference}</Detail>
       <Row>
         <Pill {...status} />
         <Detail>{date}</Detail>

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { formatDate } from '@keyway/rules/format';
+import { StyleSheet } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Row from '../../components/Row';
@@ -29,7 +30,7 @@ function DecisionButtons({ totalCents, canApprove, onSelect }) {
   const isOnline = useOnline();
   const isDesktop = useIsDesktop();
   const buttons = (
-    <>
+    <Row style={styles.buttons}>
       <Button
         title="Reject"
         variant="danger"
@@ -43,9 +44,9 @@ function DecisionButtons({ totalCents, canApprove, onSelect }) {
         disabled={!isOnline || !canApprove}
         onPress={() => onSelect('approve')}
       />
-    </>
+    </Row>
   );
-  return isDesktop ? <Row>{buttons}</Row> : <TotalBar cents={totalCents}>{buttons}</TotalBar>;
+  return isDesktop ? buttons : <TotalBar cents={totalCents}>{buttons}</TotalBar>;
 }
 
 export default function ApprovalDetails({ approval, onRefresh }) {
@@ -114,3 +115,5 @@ export default function ApprovalDetails({ approval, onRefresh }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ buttons: { flexGrow: 1 } });
