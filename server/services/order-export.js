@@ -1,8 +1,8 @@
 const { pipeline } = require('node:stream/promises');
-const { stringify } = require('csv-stringify');
+const { stringify } = require('csv-stringify/sync');
 const { toTimestampRange } = require('./period');
 
-const ORDERS_PER_BATCH = 200;
+const ORDERS_PER_BATCH = 100;
 
 const HEADINGS_BY_COLUMN = {
   number: 'Order',
@@ -50,25 +50,27 @@ const ORDER_LINES_SQL = `
   WHERE o.id = ANY($1)
   ORDER BY o.number, l.position`;
 
-async function* readOrderLines({ db, settings }, orderIds) {
+const CSV_OPTIONS = {
+  columns: HEADINGS_BY_COLUMN,
+  record_delimiter: 'windows',
+  // Quoting keeps a cell whole in spreadsheets that split on semicolons or tabs.
+  quoted_match: /[;\t\r\n]/,
+  escape_formulas: true,
+};
+
+/** Yields one chunk per batch, because each write to a compressed response has a fixed cost. */
+async function* generateCsvChunks({ db, settings }, orderIds) {
+  yield stringify([], { ...CSV_OPTIONS, header: true, bom: true });
   for (let start = 0; start < orderIds.length; start += ORDERS_PER_BATCH) {
     const batchIds = orderIds.slice(start, start + ORDERS_PER_BATCH);
-    yield* await db.all(ORDER_LINES_SQL, [batchIds, settings.warehouseTimeZone]);
+    const rows = await db.all(ORDER_LINES_SQL, [batchIds, settings.warehouseTimeZone]);
+    yield stringify(rows, CSV_OPTIONS);
   }
 }
 
 /** Writes one CSV row per line of the orders in `orderIds` to the writable stream `output`. */
 function writeOrderLinesCsv(dependencies, orderIds, output) {
-  const csvFormatter = stringify({
-    columns: HEADINGS_BY_COLUMN,
-    header: true,
-    bom: true,
-    record_delimiter: 'windows',
-    // Quoting keeps a cell whole in spreadsheets that split on semicolons or tabs.
-    quoted_match: /[;\t\r\n]/,
-    escape_formulas: true,
-  });
-  return pipeline(readOrderLines(dependencies, orderIds), csvFormatter, output);
+  return pipeline(generateCsvChunks(dependencies, orderIds), output);
 }
 
 /** Returns the ids of the orders that the spend report counts for `period`, oldest first. */
