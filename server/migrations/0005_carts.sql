@@ -37,6 +37,7 @@ CREATE TABLE applied_changes (
   id uuid NOT NULL,
   undoes uuid,
   outcome jsonb NOT NULL,
-  PRIMARY KEY (user_id, id)
+  -- With user_id first, the planner would read all of a user's changes and filter them by id.
+  PRIMARY KEY (id, user_id)
 );
-CREATE UNIQUE INDEX applied_changes_undoes ON applied_changes (user_id, undoes) WHERE undoes IS NOT NULL;
+CREATE UNIQUE INDEX applied_changes_undoes ON applied_changes (undoes, user_id) WHERE undoes IS NOT NULL;

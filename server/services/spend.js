@@ -21,7 +21,10 @@ const SPEND_SQL = `
   UNION ALL
   SELECT 'category', department, NULL, sum(total_cents), sum(savings_cents)
   FROM order_department_totals
-  WHERE account_id = $1 AND order_number = ANY (ARRAY(SELECT number FROM period_orders))
+  WHERE account_id = $1
+    AND order_number BETWEEN (SELECT min(number) FROM period_orders) AND (SELECT max(number) FROM period_orders)
+    -- IS TRUE forces a hash lookup. A join planned for an average account is quadratic for a large one.
+    AND (order_number IN (SELECT number FROM period_orders)) IS TRUE
   GROUP BY department
   ORDER BY total_cents DESC, name`;
 

@@ -7,6 +7,7 @@ const expireUnpaidOrders = require('../jobs/expire-unpaid-orders');
 const settlePayments = require('../jobs/settle-payments');
 const { checkOutCart } = require('../services/orders/checkout');
 const { cancelOrder } = require('../services/orders/status');
+const { getSpendReport } = require('../services/spend');
 const { addCard } = require('./support/cards');
 const { fillCart, getOrder, getStockQty, listOrders, postOrder } = require('./support/orders');
 const { useKeywayWithGateway } = require('./support/use-card-gateway');
@@ -59,6 +60,19 @@ const backdateOrder = (order) =>
   keyway.db.run("UPDATE orders SET created_at = now() - interval '25 hours' WHERE id = $1", [
     order.id,
   ]);
+
+test('spend counts only the final lines of a declined order that was submitted again', async () => {
+  const { buyer, sku } = await createDeclinedOrder();
+  await buyer.changeCart({ op: 'remove', sku });
+  const valve = await keyway.addProduct({ category: 'Plumbing', listPrice: 4308 });
+  await postOrder(buyer, await fillCart(buyer, [valve])).expect(201);
+
+  const { byCategory } = await getSpendReport(keyway.dependencies, buyer.accountId, {});
+  assert.deepEqual(
+    byCategory.map(({ name, totalCents }) => [name, totalCents]),
+    [['Plumbing', 4308]],
+  );
+});
 
 describe('successful charge', () => {
   test('charges the order total and stores the charge id', async () => {

@@ -21,8 +21,12 @@ function toBinLabel({ code, accountId, sku, defaultQty, location, product }) {
 
 /** Returns a Map from `partKey(code)` to label, for those of `codes` that the account has. */
 async function findBinLabels(db, accountId, codes) {
+  // One index lookup per code. With `= ANY`, the planner may read every label of the account.
   const rows = await db.all(
-    `SELECT ${LABEL_COLUMNS} FROM bin_labels l WHERE account_id = $1 AND code_key = ANY($2)
+    `SELECT ${LABEL_COLUMNS} FROM unnest($2::text[]) AS requested_key
+     CROSS JOIN LATERAL (
+       SELECT * FROM bin_labels WHERE account_id = $1 AND code_key = requested_key LIMIT 1
+     ) l
      ORDER BY location_key, code_key`,
     [accountId, codes.map(partKey)],
   );
