@@ -54,13 +54,13 @@ describe('keyboard', () => {
 
   test('a number pad has a return key', async () => {
     await renderApp('/account/addresses');
-    fireEvent.press(await screen.findByText('Add address'));
+    fireEvent.press(await screen.findByText('Add an address'));
     expect(screen.getByLabelText('ZIP code')).toHaveProp('enterKeyHint', 'done');
   });
 
   test('return does not submit a form before its last field', async () => {
     await renderApp('/account/addresses');
-    fireEvent.press(await screen.findByText('Add address'));
+    fireEvent.press(await screen.findByText('Add an address'));
     await act(async () => fireEvent(screen.getByLabelText('Address name'), 'submitEditing'));
     expect(screen.getByLabelText('City')).toHaveProp('aria-invalid', false);
   });
