@@ -6,7 +6,9 @@ const { findCodeMatches } = require('./matching/code-matches');
 const MAX_RESULT_COUNT = 20;
 
 function removeDuplicates(matches) {
-  return matches.filter(({ sku }, index) => matches.findIndex((match) => match.sku === sku) === index);
+  return matches.filter(
+    ({ sku }, index) => matches.findIndex((match) => match.sku === sku) === index,
+  );
 }
 
 async function getLikelyCategory(db, [bestMatch]) {
@@ -29,16 +31,17 @@ async function searchByPhoto(dependencies, user, upload) {
   const appearanceMatches = hasCodeMatch && !appearance.isStrong ? [] : appearance.matches;
   const items = removeDuplicates([...codeMatches, ...appearanceMatches]).slice(0, MAX_RESULT_COUNT);
 
+  const isWeakMatch = !hasCodeMatch && !appearance.isStrong;
   const resultSkus = items.map((item) => item.sku);
   const [id, likelyCategory] = await Promise.all([
     recordImageQuery(dependencies, { userId: user.id, jpeg: analysis.jpeg, resultSkus }),
-    getLikelyCategory(db, items),
+    isWeakMatch ? null : getLikelyCategory(db, items),
   ]);
   return {
     id,
     items,
     nextCursor: null,
-    isWeakMatch: !hasCodeMatch && !appearance.isStrong,
+    isWeakMatch,
     likelyCategory,
     barcodes: analysis.barcodes,
   };

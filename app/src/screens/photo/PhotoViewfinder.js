@@ -5,6 +5,7 @@ import { useRef, useState } from 'react';
 import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
 import IconButton from '../../components/IconButton';
 import Row from '../../components/Row';
+import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import { Colors, Radius, Size, Space } from '../../constants/theme';
 import useIsDesktop from '../../hooks/useIsDesktop';
@@ -47,8 +48,11 @@ export default function PhotoViewfinder({ onPhoto, onChoosePhoto, onMountError }
             onMountError={onMountError}
           />
         )}
-        <ViewfinderFrame hint="Lay the part on a plain surface, or aim at its nameplate or barcode" />
+        <ViewfinderFrame hint="Lay the part on a plain surface" />
       </View>
+      <Text variant="small" color="onDark" center style={styles.tip}>
+        A nameplate, part number or barcode works too.
+      </Text>
       <Row style={styles.controls}>
         <IconButton
           icon="images-outline"
@@ -92,6 +96,7 @@ const styles = StyleSheet.create({
     backgroundColor: Colors.text,
   },
   preview: { flex: 1, minHeight: 200 },
+  tip: { paddingTop: Space.md, paddingHorizontal: Space.md },
   controls: { justifyContent: 'space-evenly', paddingVertical: Space.md },
   shutter: {
     width: SHUTTER_SIZE,

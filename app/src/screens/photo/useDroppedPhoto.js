@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { PHOTO_ERRORS } from '@keyway/rules/photo';
 import { showToast } from '../../stores/toast';
 
@@ -20,7 +20,7 @@ export default function useDroppedPhoto(onPhoto) {
   const isFocused = useIsFocused();
   const [isDragging, setIsDragging] = useState(false);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (!isFocused) return undefined;
 
     function receiveFiles(event, [file]) {

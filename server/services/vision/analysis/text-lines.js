@@ -6,6 +6,8 @@ const { getMedian } = require('./vectors');
 const MIN_GLYPHS_PER_LINE = 3;
 const MAX_SIZE_RATIO = 1.8;
 const MIN_TEXT_HEIGHT = 7;
+/** About the `scoreRun` result for four small, faint characters. */
+const MIN_RUN_SCORE = 600;
 
 // These are in units of the glyph size.
 const MIN_PITCH = 0.35;
@@ -28,7 +30,8 @@ const getAxisOffset = (point, origin, angle) =>
 function findNeighbors(glyphs) {
   function isNeighbor(glyph, other) {
     const largerSize = Math.max(glyph.size, other.size);
-    if (glyph === other || largerSize > Math.min(glyph.size, other.size) * MAX_SIZE_RATIO) return false;
+    if (glyph === other || largerSize > Math.min(glyph.size, other.size) * MAX_SIZE_RATIO)
+      return false;
     return getDistance(glyph, other) < largerSize * MAX_GLYPH_SPACING;
   }
   const neighborsByGlyph = new Map();
@@ -82,13 +85,16 @@ function findRuns(glyphs) {
     for (const glyph of run) usedGlyphs.add(glyph);
     runs.push({ run, score: scoreRun(run) });
   }
-  return runs;
+  return runs.filter(({ score }) => score >= MIN_RUN_SCORE);
 }
 
 /** Fits a rotated rectangle to `run`: `start` and `end` lie along its axis, and `top` across it. */
 function measureRun(run, imageWidth) {
   const sumValues = (getValue) => run.reduce((sum, glyph) => sum + getValue(glyph), 0);
-  const center = { x: sumValues(({ x }) => x) / run.length, y: sumValues(({ y }) => y) / run.length };
+  const center = {
+    x: sumValues(({ x }) => x) / run.length,
+    y: sumValues(({ y }) => y) / run.length,
+  };
   const covariance = sumValues(({ x, y }) => (x - center.x) * (y - center.y));
   const varianceDifference = sumValues(({ x, y }) => (x - center.x) ** 2 - (y - center.y) ** 2);
   const angle = Math.atan2(2 * covariance, varianceDifference) / 2;
@@ -130,7 +136,11 @@ function cropTextLine(grayImage, { cos, sin, start, end, top, textHeight, isLigh
     const across = top + (y - (OUTPUT_HEIGHT - OUTPUT_TEXT_HEIGHT) / 2) * step;
     for (let x = 0; x < width; x += 1) {
       const along = start + x * step;
-      const value = sampleBilinear(grayImage, along * cos - across * sin, along * sin + across * cos);
+      const value = sampleBilinear(
+        grayImage,
+        along * cos - across * sin,
+        along * sin + across * cos,
+      );
       data[y * width + x] = isLight ? 255 - value : value;
     }
   }
@@ -147,7 +157,12 @@ function hasTextProportions({ start, end, textHeight, glyphCount }) {
 function findTextLines(grayImage) {
   const { darkGlyphs, lightGlyphs } = findGlyphs(grayImage);
   const toLines = (glyphs, isLight) =>
-    findRuns(glyphs).map(({ run, score }) => ({ ...measureRun(run, grayImage.width), glyphCount: run.length, score, isLight }));
+    findRuns(glyphs).map(({ run, score }) => ({
+      ...measureRun(run, grayImage.width),
+      glyphCount: run.length,
+      score,
+      isLight,
+    }));
   return [...toLines(darkGlyphs, false), ...toLines(lightGlyphs, true)]
     .filter(hasTextProportions)
     .sort((a, b) => b.score - a.score);

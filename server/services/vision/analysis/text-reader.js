@@ -29,24 +29,27 @@ function createTextReader() {
   async function recognizeLine(lineImage, angle) {
     workerPromise ??= startTesseract();
     const worker = await workerPromise;
-    const { data } = await worker.recognize(await toPipeline(lineImage).rotate(angle).png().toBuffer());
-    return data;
+    const png = await toPipeline(lineImage).rotate(angle).png().toBuffer();
+    const { data } = await worker.recognize(png);
+    return { text: data.text.trim(), confidence: data.confidence, angle };
   }
 
   /** Returns the texts of as many of the rasters `lineImages` as `MAX_TOTAL_WIDTH` allows. */
   async function readLines(lineImages) {
     const texts = [];
     let remainingWidth = MAX_TOTAL_WIDTH;
+    let likelyAngle = 0;
     for (const lineImage of lineImages) {
       if (lineImage.width > remainingWidth) continue;
-      let result = await recognizeLine(lineImage, 0);
+      let result = await recognizeLine(lineImage, likelyAngle);
       remainingWidth -= lineImage.width;
       if (result.confidence < UPRIGHT_CONFIDENCE) {
-        const flippedResult = await recognizeLine(lineImage, 180);
+        const flippedResult = await recognizeLine(lineImage, 180 - likelyAngle);
         remainingWidth -= lineImage.width;
         if (flippedResult.confidence > result.confidence) result = flippedResult;
       }
-      texts.push(result.text.trim());
+      if (result.confidence >= UPRIGHT_CONFIDENCE) likelyAngle = result.angle;
+      texts.push(result.text);
     }
     return texts;
   }

@@ -1,6 +1,6 @@
 // Each repeat of a category or an image multiplies a candidate's distance from the photo.
-const CATEGORY_REPEAT_FACTOR = 1.12;
-const IMAGE_REPEAT_FACTOR = 1.35;
+const CATEGORY_REPEAT_FACTOR = 1.08;
+const IMAGE_REPEAT_FACTOR = 1.25;
 // Keeps the factors effective when the photo is identical to a catalog image.
 const MIN_DISTANCE = 0.01;
 
