@@ -30,36 +30,48 @@ export const useCart = create(() => ({
 const waitingEntries = () =>
   useQueue.getState().waiting.filter(({ channel }) => channel === CHANNEL);
 
-function project() {
+/** Returns `lines` with the shown object for each unchanged line, so that its row does not render. */
+function reuseShownLines(lines) {
+  const shownLines = useCart.getState().lines;
+  const shownLinesByKey = linesByKey(shownLines);
+  const reusedLines = lines.map((line) =>
+    replaceEqualDeep(shownLinesByKey.get(lineKey(line)), line),
+  );
+  const isUnchanged =
+    lines.length === shownLines.length &&
+    reusedLines.every((line, index) => line === shownLines[index]);
+  return isUnchanged ? shownLines : reusedLines;
+}
+
+function projectCart() {
   const { cart, included } = useServerCart.getState();
-  const lines = linesByKey(cart?.lines ?? []);
-  const held = new Set(included);
-  const waiting = waitingEntries();
-  for (const { change, local } of waiting) {
-    if (!held.has(change.id)) applyCartChange(lines, change, local);
+  const projectedLines = linesByKey(cart?.lines ?? []);
+  const includedIds = new Set(included);
+  const entries = waitingEntries();
+  for (const { change, local } of entries) {
+    if (!includedIds.has(change.id)) applyCartChange(projectedLines, change, local);
   }
 
-  // Whatever did not change keeps its identity, so that only changed rows render.
-  const shown = useCart.getState();
-  const before = linesByKey(shown.lines);
-  const kept = [...lines.values()].map((line) => replaceEqualDeep(before.get(lineKey(line)), line));
-  const same =
-    kept.length === shown.lines.length && kept.every((line, index) => line === shown.lines[index]);
-  useCart.setState({
+  const lines = reuseShownLines([...projectedLines.values()]);
+  useCart.setState((shown) => ({
     loaded: cart !== null,
-    synced: waiting.length === 0,
+    synced: entries.length === 0,
     version: cart?.version,
     checkout: replaceEqualDeep(shown.checkout, cart?.checkout),
-    lines: same ? shown.lines : kept,
-    totals: replaceEqualDeep(shown.totals, totalsOf(kept, cart?.deliveryFeeCents)),
-  });
+    lines,
+    totals: replaceEqualDeep(shown.totals, totalsOf(lines, cart?.deliveryFeeCents)),
+  }));
 }
-useServerCart.subscribe(project);
-useQueue.subscribe((state, last) => state.waiting !== last.waiting && project());
+useServerCart.subscribe(projectCart);
+useQueue.subscribe((state, previousState) => {
+  if (state.waiting !== previousState.waiting) projectCart();
+});
 
-/** Stores an answer of the server's, unless it is older than the one held or another user's. */
-async function accept(cart, extra) {
-  if (cart.userId !== currentUserId()) return;
+/** Stores the cart in `response`, unless it is older than the stored one or is another user's. */
+async function storeServerCart(response, extra) {
+  if (response.userId !== currentUserId()) return;
+  // With shared line objects, `projectCart` compares unchanged lines by identity, not field by field.
+  const cart = { ...response, lines: reuseShownLines(response.lines) };
   const isOlder = cart.revision < useServerCart.getState().cart?.revision;
   // This is only a cache: a full device must not keep the queue from draining.
   await useServerCart
@@ -69,7 +81,7 @@ async function accept(cart, extra) {
 
 const enqueue = defineChannel(CHANNEL, async (changes) => {
   const { outcomes, ...cart } = await api.put('/cart', { changes });
-  await accept(cart, { included: changes.map(({ id }) => id) });
+  await storeServerCart(cart, { included: changes.map(({ id }) => id) });
   return outcomes;
 });
 
@@ -84,11 +96,12 @@ export async function refreshCart({ force = false } = {}) {
   // Nothing else answered meanwhile, so a lower revision means a database restored from a backup.
   const restored = useServerCart.getState() === held && data.revision < held.cart?.revision;
   if (restored) useServerCart.setState({ cart: null });
-  await accept(data, { etag });
+  await storeServerCart(data, { etag });
 }
 
 /** Stores fields of the checkout form with the cart, where the buyer's other devices see them. */
-export const saveCheckoutForm = async (fields) => accept(await api.patch('/cart/checkout', fields));
+export const saveCheckoutForm = async (fields) =>
+  storeServerCart(await api.patch('/cart/checkout', fields));
 
 /**
  * Queues changes, each `{ op, product, qty?, quoteId?, id?, undone? }`, where `undone` is the result
