@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Icon from '../components/Icon';
@@ -9,13 +10,14 @@ import { useUser } from '../stores/session';
 import { RAIL_GROUPS } from './railGroups';
 import { SCREENS, getScreenPath } from './screens';
 
-function RailLink({ entry: { name, title, icon }, route }) {
+/** Takes flags, not the route, so that a navigation renders only the two links that change. */
+const RailLink = memo(function RailLink({ entry, isCurrentPage, isParentPage, hasParams }) {
+  const { name, title, icon } = entry;
   const go = useGo();
-  const isCurrentPage = route?.name === name;
-  const isHighlighted = isCurrentPage || SCREENS[route?.name]?.parent === name;
+  const isHighlighted = isCurrentPage || isParentPage;
 
   function handlePress() {
-    if (!isCurrentPage || route.params) go(name);
+    if (!isCurrentPage || hasParams) go(name);
   }
 
   return (
@@ -36,10 +38,24 @@ function RailLink({ entry: { name, title, icon }, route }) {
       </Text>
     </Touchable>
   );
-}
+});
 
 export default function SideRail({ route }) {
   const user = useUser();
+
+  function renderLink(entry) {
+    const isCurrentPage = route?.name === entry.name;
+    return (
+      <RailLink
+        key={entry.name}
+        entry={entry}
+        isCurrentPage={isCurrentPage}
+        isParentPage={SCREENS[route?.name]?.parent === entry.name}
+        hasParams={isCurrentPage && Boolean(route.params)}
+      />
+    );
+  }
+
   const insets = useSafeAreaInsets();
   return (
     <ScrollView
@@ -50,11 +66,7 @@ export default function SideRail({ route }) {
     >
       {RAIL_GROUPS.map((group, index) => (
         <View key={group[0].name} style={[styles.group, index > 0 && styles.ruled]}>
-          {group
-            .filter(({ role }) => !role || role === user.role)
-            .map((entry) => (
-              <RailLink key={entry.name} entry={entry} route={route} />
-            ))}
+          {group.filter(({ role }) => !role || role === user.role).map(renderLink)}
         </View>
       ))}
     </ScrollView>

@@ -7,7 +7,8 @@ import { rememberProduct } from '../../../hooks/useProductLink';
 import { dismissSearchInput, useSearchInput } from './searchInput';
 import useSubmitSearch from './useSubmitSearch';
 
-const DEBOUNCE_MS = 80;
+// Long enough to merge the keystrokes of a handheld scanner, and too short to notice.
+const DEBOUNCE_MS = 30;
 const NO_SUGGESTIONS = { recent: [], phrases: [], categories: [], products: [] };
 
 /**
