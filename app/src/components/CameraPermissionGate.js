@@ -38,11 +38,17 @@ function describeAccess(access, purpose) {
 /**
  * Renders `children({ onMountError })` once the camera may be used, and an explanation until then.
  * Pass `onMountError` to the CameraView. `purpose` completes "Keyway needs the camera to …".
- * `alternative` is a button for a way to continue without the camera.
+ * `alternative` is a button for a way to continue without the camera. `placeholder` shows while the
+ * permission is read.
  */
-export default function CameraPermissionGate({ purpose, alternative, children }) {
+export default function CameraPermissionGate({
+  purpose,
+  alternative,
+  placeholder = <Loading />,
+  children,
+}) {
   const access = useCameraAccess();
-  if (access.status === 'loading') return <Loading />;
+  if (access.status === 'loading') return placeholder;
   if (access.status === 'granted') return children({ onMountError: access.reportMountError });
 
   const { action, ...explanation } = describeAccess(access, purpose);

@@ -64,7 +64,7 @@ export default function ListScreen({
             <View>{query ? <QueryState query={query}>{() => empty}</QueryState> : empty}</View>
           }
           ListFooterComponent={
-            <Column style={styles.bottom}>
+            <Column style={[styles.bottom, query?.isLoading && styles.hidden]}>
               {query?.hasNextPage && (
                 <Button
                   title="Show more"
@@ -102,4 +102,6 @@ const styles = StyleSheet.create({
   above: { zIndex: 1 },
   top: { marginBottom: Space.md },
   bottom: { marginTop: Space.md },
+  // The footer waits for the rows, which would otherwise push it down.
+  hidden: { display: 'none' },
 });

@@ -19,6 +19,9 @@ export default function CodeStep({ flow, params = {} }) {
     getRequestedEmail().then((email) => setDefaultValues({ email: params.email ?? email, code }));
   }, [params.email, code]);
 
+  // The desktop layout is centered, so the title would move if it rendered before the form.
+  if (!defaultValues) return null;
+
   const canOpenApp = Platform.OS === 'web' && params.open === 'app';
   return (
     <AuthLayout
@@ -34,9 +37,7 @@ export default function CodeStep({ flow, params = {} }) {
           />
         </Notice>
       )}
-      {defaultValues && (
-        <CodeForm key={defaultValues.code} flow={flow} defaultValues={defaultValues} />
-      )}
+      <CodeForm key={defaultValues.code} flow={flow} defaultValues={defaultValues} />
     </AuthLayout>
   );
 }

@@ -65,5 +65,13 @@ export default function CheckoutScreen() {
       </Screen>
     );
   }
+  // The cards of the form would push down the lines, if those were shown first.
+  if (checkout.query.isLoading) {
+    return (
+      <Screen title="Checkout">
+        <Loading />
+      </Screen>
+    );
+  }
   return <CheckoutForm checkout={checkout} submission={submission} />;
 }

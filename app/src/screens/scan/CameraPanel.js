@@ -1,7 +1,7 @@
 import Button from '../../components/Button';
 import CameraPermissionGate from '../../components/CameraPermissionGate';
 import { setCameraEnabled, useScanTally } from '../../stores/scanTally';
-import Viewfinder from './Viewfinder';
+import Viewfinder, { ViewfinderPlaceholder } from './Viewfinder';
 
 const hideCamera = () => setCameraEnabled(false);
 
@@ -21,6 +21,7 @@ export default function CameraPanel({ hint, onCode }) {
   return (
     <CameraPermissionGate
       purpose="scan labels and barcodes"
+      placeholder={<ViewfinderPlaceholder />}
       alternative={<Button title="Type codes" variant="plain" onPress={hideCamera} />}
     >
       {({ onMountError }) => (

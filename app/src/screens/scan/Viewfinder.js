@@ -33,13 +33,22 @@ function KeepAwakeCamera(props) {
   return <CameraView {...props} />;
 }
 
+function useViewfinderSize() {
+  return { height: useWindowDimensions().height * 0.27, minHeight: 170, maxHeight: 280 };
+}
+
+/** Reserves the viewfinder's space, so that the content below does not move when it appears. */
+export function ViewfinderPlaceholder() {
+  return <View style={useViewfinderSize()} />;
+}
+
 /** The live camera. It calls `onCode(text)` once each time a barcode comes into view. */
 export default function Viewfinder({ hint, onCode, onHide, onMountError }) {
   const isDecoderReady = useBarcodeDecoder();
   const isFocused = useIsFocused();
   const isOnline = useOnline();
   const isDesktop = useIsDesktop();
-  const { height: windowHeight } = useWindowDimensions();
+  const size = useViewfinderSize();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const layout = useRef(null);
   const reportCode = useRepeatFilter(onCode);
@@ -55,7 +64,7 @@ export default function Viewfinder({ hint, onCode, onHide, onMountError }) {
   const hasTorch = Platform.OS !== 'web' || !isDesktop;
   const loadingHint = isOnline ? 'Starting the camera…' : 'Connect once to start the camera';
   return (
-    <View style={[styles.viewfinder, { height: windowHeight * 0.27 }]} onLayout={handleLayout}>
+    <View style={[styles.viewfinder, size]} onLayout={handleLayout}>
       {isDecoderReady && isFocused && (
         <KeepAwakeCamera
           testID="scanner-camera"
@@ -92,8 +101,6 @@ export default function Viewfinder({ hint, onCode, onHide, onMountError }) {
 
 const styles = StyleSheet.create({
   viewfinder: {
-    minHeight: 170,
-    maxHeight: 280,
     overflow: 'hidden',
     borderRadius: Radius.lg,
     backgroundColor: Colors.text,

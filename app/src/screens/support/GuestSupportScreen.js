@@ -9,8 +9,9 @@ export default function GuestSupportScreen() {
       description="Get help signing in, or ask about opening an account."
       hasBackButton
     >
-      <SupportContact />
-      <SupportForm isGuest />
+      <SupportContact>
+        <SupportForm isGuest />
+      </SupportContact>
     </AuthLayout>
   );
 }

@@ -1,4 +1,5 @@
 import { openURL } from 'expo-linking';
+import { StyleSheet, View } from 'react-native';
 import Card from '../../components/Card';
 import MenuRow from '../../components/MenuRow';
 import QueryState from '../../components/QueryState';
@@ -14,31 +15,39 @@ async function openContactUrl(url) {
   }
 }
 
-export default function SupportContact() {
-  const query = useApiQuery('/support');
+function ContactCard({ phone, email, hours }) {
   return (
-    <QueryState query={query}>
-      {({ phone, email, hours }) => (
-        <Card rows>
-          {phone && (
-            <MenuRow
-              role="link"
-              icon="call-outline"
-              title="Call us"
-              detail={phone}
-              onPress={() => openContactUrl(`tel:${phone.replace(/[^\w+]/g, '')}`)}
-            />
-          )}
-          <MenuRow
-            role="link"
-            icon="mail-outline"
-            title="Email us"
-            detail={email}
-            onPress={() => openContactUrl(`mailto:${email}`)}
-          />
-          <MenuRow icon="time-outline" title="Hours" detail={hours} />
-        </Card>
+    <Card rows>
+      {phone && (
+        <MenuRow
+          role="link"
+          icon="call-outline"
+          title="Call us"
+          detail={phone}
+          onPress={() => openContactUrl(`tel:${phone.replace(/[^\w+]/g, '')}`)}
+        />
       )}
-    </QueryState>
+      <MenuRow
+        role="link"
+        icon="mail-outline"
+        title="Email us"
+        detail={email}
+        onPress={() => openContactUrl(`mailto:${email}`)}
+      />
+      <MenuRow icon="time-outline" title="Hours" detail={hours} />
+    </Card>
   );
 }
+
+/** The contact details. `children` follow them, hidden until the height of the details is known. */
+export default function SupportContact({ children }) {
+  const query = useApiQuery('/support');
+  return (
+    <>
+      <QueryState query={query}>{(contact) => <ContactCard {...contact} />}</QueryState>
+      {children && <View style={query.isLoading && styles.hidden}>{children}</View>}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ hidden: { display: 'none' } });

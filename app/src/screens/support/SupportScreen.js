@@ -6,12 +6,14 @@ import SupportForm from './SupportForm';
 
 export default function SupportScreen({ route }) {
   const isDesktop = useIsDesktop();
+  const formCard = (
+    <Card title="Send a message">
+      <SupportForm orderNumber={route.params?.orderNumber} />
+    </Card>
+  );
   return (
     <Screen title="Contact support" aside={isDesktop ? <SupportContact /> : null}>
-      {!isDesktop && <SupportContact />}
-      <Card title="Send a message">
-        <SupportForm orderNumber={route.params?.orderNumber} />
-      </Card>
+      {isDesktop ? formCard : <SupportContact>{formCard}</SupportContact>}
     </Screen>
   );
 }
