@@ -7,4 +7,9 @@ function gtinKey(text) {
   return /^(\d{8}|\d{12,14})$/.test(digits) ? digits.padStart(14, '0') : null;
 }
 
-module.exports = { partKey, gtinKey };
+/** Returns the lookup result for a part number or scanned code that matches only `product`. */
+function toSingleMatch(product) {
+  return { status: product.discontinued ? 'discontinued' : 'matched', product, candidates: [] };
+}
+
+module.exports = { partKey, gtinKey, toSingleMatch };

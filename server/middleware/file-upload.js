@@ -1,6 +1,8 @@
 const multer = require('multer');
 const { AppError, invalid } = require('../utils/app-error');
 
+const MAX_TABLE_MEGABYTES = 5;
+
 /** Returns middleware that reads the one file of the multipart `field` into `req.file.buffer`. */
 function createFileReceiver({ field, maxBytes, tooLargeMessage, missingMessage }) {
   const parseUpload = multer({ limits: { fileSize: maxBytes, files: 1, fields: 0 } }).single(field);
@@ -17,4 +19,11 @@ function createFileReceiver({ field, maxBytes, tooLargeMessage, missingMessage }
   };
 }
 
-module.exports = { createFileReceiver };
+const receiveTableFile = createFileReceiver({
+  field: 'file',
+  maxBytes: MAX_TABLE_MEGABYTES * 1024 * 1024,
+  tooLargeMessage: `A file can be up to ${MAX_TABLE_MEGABYTES} MB.`,
+  missingMessage: 'Attach one CSV or XLSX file.',
+});
+
+module.exports = { createFileReceiver, receiveTableFile };

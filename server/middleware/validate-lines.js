@@ -1,4 +1,4 @@
-// Validation chains that the list and quote routes share.
+// Validation chains that the cart, list and quote routes share.
 const { id, oneOf, quantity, text } = require('@keyway/rules/fields');
 const { MAX_CHANGES_PER_REQUEST, MAX_LINES, MAX_SKU_CHARS } = require('@keyway/rules/limits');
 const { LINE_OPS, TOO_MANY_LINES_MESSAGE } = require('@keyway/rules/lines');

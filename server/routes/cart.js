@@ -1,29 +1,18 @@
 const express = require('express');
 const { CART_OPS } = require('@keyway/rules/cart');
-const { id, oneOf, text } = require('@keyway/rules/fields');
+const { id } = require('@keyway/rules/fields');
 const { checkoutForm } = require('@keyway/rules/forms/checkout');
-const { MAX_CHANGES_PER_REQUEST, MAX_SKU_CHARS } = require('@keyway/rules/limits');
-const { inBody, listInBody, validate } = require('../middleware/validate');
+const { inBody, validate } = require('../middleware/validate');
+const { createChangesChain } = require('../middleware/validate-lines');
 const { changeCart, readCart, saveCheckoutForm } = require('../services/cart');
 const { reply, replyIfUnchanged } = require('../utils/reply');
 
-const changeForm = {
-  id: id('Change id'),
-  op: oneOf('Operation', CART_OPS),
-  sku: (value, change) =>
-    text('SKU', { max: MAX_SKU_CHARS, optional: change.op === 'undo' })(value),
-  // A bad quantity is that change's own refusal, so that the rest still go through.
-  qty: () => undefined,
+const changesChain = createChangesChain(CART_OPS, {
   quoteId: id('Quote', { optional: true }),
   undoes: (value, change) => id('The change to undo', { optional: change.op !== 'undo' })(value),
-};
-
-const changeList = listInBody('changes', changeForm, {
-  max: MAX_CHANGES_PER_REQUEST,
-  tooLong: `Send up to ${MAX_CHANGES_PER_REQUEST} changes at a time.`,
 });
 
-module.exports = (dependencies) => {
+module.exports = function createCartRouter(dependencies) {
   const router = express.Router();
 
   router.get('/', async (req, res) => {
@@ -31,7 +20,7 @@ module.exports = (dependencies) => {
       reply(res, await readCart(dependencies, req.user));
   });
 
-  router.put('/', validate(changeList), async (req, res) => {
+  router.put('/', validate(changesChain), async (req, res) => {
     reply(res, await changeCart(dependencies, req.user, req.input.changes));
   });
 

@@ -1,7 +1,7 @@
 const express = require('express');
 const { ownPartNumberForm } = require('@keyway/rules/forms/own-part-number');
 const { requireAdmin } = require('../middleware/auth');
-const { receiveTableFile } = require('../middleware/table-upload');
+const { receiveTableFile } = require('../middleware/file-upload');
 const { inBody, inPath, inQuery, validate } = require('../middleware/validate');
 const {
   deleteOwnPartNumber,

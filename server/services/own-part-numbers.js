@@ -10,7 +10,7 @@ const {
   buildPage,
 } = require('../utils/filtered-page');
 const { readRecords } = require('../utils/table/read-records');
-const { reviseAccount } = require('./account-revision');
+const { reviseAccount } = require('./account/account-revision');
 const { lookUpPartNumbers, requireProduct } = require('./part-lookup');
 const {
   buildImportReport,

@@ -1,4 +1,4 @@
-const { gtinKey, partKey } = require('@keyway/rules/part-number');
+const { gtinKey, partKey, toSingleMatch } = require('@keyway/rules/part-number');
 const { AppError } = require('../utils/app-error');
 const { productRowSql, toProductRow } = require('./product-rows');
 
@@ -82,9 +82,7 @@ async function lookUpPartNumbers(db, accountId, numbers) {
     if (products.length > 1) {
       return { number, status: 'ambiguous', product: null, candidates: products };
     }
-    const [product] = products;
-    const status = product.discontinued ? 'discontinued' : 'matched';
-    return { number, status, product, candidates: [] };
+    return { number, ...toSingleMatch(products[0]) };
   });
 }
 

@@ -1,4 +1,4 @@
-const { partKey } = require('@keyway/rules/part-number');
+const { partKey, toSingleMatch } = require('@keyway/rules/part-number');
 const { extractGtin } = require('@keyway/rules/scan-code');
 const { findBinLabels } = require('./bin-labels/queries');
 const { lookUpPartNumbers } = require('./part-lookup');
@@ -20,8 +20,7 @@ async function lookUpScannedCodes(db, accountId, codes) {
   return codes.map((code) => {
     if (labelsByKey.has(partKey(code))) {
       const { product, ...label } = labelsByKey.get(partKey(code));
-      const status = product.discontinued ? 'discontinued' : 'matched';
-      return { code, status, label, product, candidates: [] };
+      return { code, label, ...toSingleMatch(product) };
     }
     const lookup = lookupsByNumber.get(code);
     const gtinLookup = lookupsByNumber.get(extractGtin(code));

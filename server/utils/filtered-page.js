@@ -10,10 +10,13 @@ const filteredPageForm = {
   cursor: text('Cursor', { optional: true, pattern: /^\d{1,6}$/, message: 'Cursor is not valid.' }),
 };
 
+/** Returns a LIKE pattern that matches any text containing `term` literally. */
+const toContainsPattern = (term) => `%${term.replace(/[\\%_]/g, '\\$&')}%`;
+
 /** Returns one LIKE pattern per word of `query`, for the placeholder of `buildFilterSql`. */
 function buildFilterPatterns(query) {
   const words = (query ?? '').split(/\s+/).map(partKey).filter(Boolean);
-  return words.map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
+  return words.map(toContainsPattern);
 }
 
 /** An SQL condition: each pattern in `placeholder` occurs in `columns`, ignoring case and dashes. */
@@ -27,4 +30,11 @@ function buildPage(items, offset, total) {
   return { items, total, nextCursor: nextOffset < total ? String(nextOffset) : null };
 }
 
-module.exports = { PAGE_SIZE, filteredPageForm, buildFilterPatterns, buildFilterSql, buildPage };
+module.exports = {
+  PAGE_SIZE,
+  filteredPageForm,
+  toContainsPattern,
+  buildFilterPatterns,
+  buildFilterSql,
+  buildPage,
+};

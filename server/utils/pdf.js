@@ -172,7 +172,6 @@ async function renderPdf({ title, ...documentOptions }, draw) {
 }
 
 module.exports = {
-  PDF_COLORS,
   renderPdf,
   drawMark,
   drawLetterhead,

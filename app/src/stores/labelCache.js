@@ -1,7 +1,7 @@
 // The account's bin labels and their products, indexed in memory for offline lookups.
 import { create } from 'zustand';
 import { decodeLabel } from '@keyway/rules/label-snapshot';
-import { partKey } from '@keyway/rules/part-number';
+import { partKey, toSingleMatch } from '@keyway/rules/part-number';
 import { request } from '../services/api';
 import { readSnapshot, writeSnapshot } from './labelCacheStorage';
 import { useSession } from './session';
@@ -70,8 +70,7 @@ export function lookUpCachedCode(code) {
   const label = labelsByKey.get(partKey(code)) ?? null;
   const product = label?.product ?? productsBySku.get(code);
   if (!product) return null;
-  const status = product.discontinued ? 'discontinued' : 'matched';
-  return { code, status, label, product, candidates: [] };
+  return { code, label, ...toSingleMatch(product) };
 }
 
 registerSyncTask(refreshLabelCache);

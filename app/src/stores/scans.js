@@ -52,7 +52,7 @@ async function resolveNextBatch() {
 }
 
 /** TanStack Query merges concurrent calls, pauses while offline, and retries with backoff. */
-export async function resolvePendingScans() {
+async function resolvePendingScans() {
   try {
     while (listPendingScans().length > 0) {
       await queryClient.fetchQuery({

@@ -1,14 +1,12 @@
-const { createHash, randomBytes } = require('node:crypto');
+const { generateToken, hashToken } = require('../../utils/tokens');
 
 const SESSION_IDLE_DAYS = 180;
 const GRACE_SECONDS = 60;
 // A superseded token is retained this long so that its reuse can be detected.
 const REUSE_DETECTION_DAYS = 7;
 
-const hashToken = (refreshToken) => createHash('sha256').update(refreshToken).digest();
-
 async function issueRefreshToken(tx, sessionId, generation) {
-  const refreshToken = randomBytes(32).toString('base64url');
+  const refreshToken = generateToken();
   await tx.run(
     'INSERT INTO refresh_tokens (token_hash, session_id, generation) VALUES ($1, $2, $3)',
     [hashToken(refreshToken), sessionId, generation],

@@ -3,7 +3,7 @@ const { partKey } = require('@keyway/rules/part-number');
 const { parseQty } = require('@keyway/rules/quantity');
 const { normalizeQtyText } = require('@keyway/rules/quick-order/parse');
 const { readRecords } = require('../../utils/table/read-records');
-const { reviseAccount } = require('../account-revision');
+const { reviseAccount } = require('../account/account-revision');
 const {
   buildImportReport,
   listValidValues,

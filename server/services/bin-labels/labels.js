@@ -1,7 +1,7 @@
 const { formatCount } = require('@keyway/rules/format');
 const { partKey } = require('@keyway/rules/part-number');
 const { conflict, notFound } = require('../../utils/app-error');
-const { reviseAccount } = require('../account-revision');
+const { reviseAccount } = require('../account/account-revision');
 const { requireProduct } = require('../part-lookup');
 const { findBinLabels, getBinLabel } = require('./queries');
 

@@ -1,6 +1,9 @@
 const { notFound } = require('../../utils/app-error');
 const { thumbnailUrl } = require('../product-rows');
 
+/** The category of products that were imported without a category path. */
+const UNCATEGORIZED_NAME = 'Other products';
+
 const CATEGORY_COLUMNS =
   'c.id::text, c.parent_id::text, c.name, c.level, c.product_count, c.image_key';
 
@@ -37,4 +40,4 @@ async function getCategory(db, categoryId) {
   return { ...toCategory(row), children };
 }
 
-module.exports = { BREADCRUMBS_SQL, listCategories, getCategory };
+module.exports = { BREADCRUMBS_SQL, UNCATEGORIZED_NAME, listCategories, getCategory };

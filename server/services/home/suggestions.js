@@ -1,5 +1,5 @@
 // Suggestions from one user's recent orders and views, and from the categories of those products.
-const { UNCATEGORIZED_NAME } = require('../catalog/import/write-categories');
+const { UNCATEGORIZED_NAME } = require('../catalog/categories');
 const { productRowSql, toProductRow } = require('../product-rows');
 
 const RECENT_ORDER_COUNT = 3;

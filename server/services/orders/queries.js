@@ -1,4 +1,5 @@
 const { notFound } = require('../../utils/app-error');
+const { toContainsPattern } = require('../../utils/filtered-page');
 const { PAGE_QUERY_LIMIT, getUpperBound, toPage } = require('../../utils/number-paging');
 const { productRowSql, thumbnailUrl, toProductRow } = require('../product-rows');
 
@@ -81,8 +82,6 @@ const buildSummariesSql = (numbersSql) => `
          (SELECT (SELECT image_keys[1] FROM products WHERE sku = l.sku)
           FROM order_lines l WHERE l.order_id = o.id ORDER BY l.position LIMIT 1) AS image_key
   FROM orders o WHERE o.number = ANY(ARRAY(${numbersSql})) ORDER BY o.number DESC`;
-
-const toContainsPattern = (term) => `%${term.replace(/[\\%_]/g, '\\$&')}%`;
 
 /** Lists orders, newest first. Every word of `q` must occur in the number, PO, job or a line. */
 async function listOrders(db, accountId, { q, cursor }) {

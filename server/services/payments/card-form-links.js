@@ -1,18 +1,16 @@
 // A link authorizes saving one card for the session that requested it.
-const { createHash, randomBytes } = require('node:crypto');
+const { generateToken, hashToken } = require('../../utils/tokens');
 const { lockCart, saveCheckoutForm } = require('../cart');
 const { saveCard } = require('./cards');
 
 const MAX_GATEWAY_ATTEMPTS = 5;
-
-const hashToken = (token) => createHash('sha256').update(token).digest();
 
 /**
  * Returns the path of the card form. The link replaces any earlier one of the same session. If the
  * session ended during the request, no link is stored, and the form reports it as expired.
  */
 async function createCardFormLink(db, user, { returnUrl, selectForCheckout }) {
-  const token = randomBytes(32).toString('base64url');
+  const token = generateToken();
   await db.run(
     `WITH session AS (SELECT id FROM sessions WHERE id = $2 FOR KEY SHARE),
        replaced AS (DELETE FROM card_form_links WHERE session_id = (SELECT id FROM session))

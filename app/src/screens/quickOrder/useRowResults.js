@@ -1,5 +1,6 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
+import { toSingleMatch } from '@keyway/rules/part-number';
 import { listLookupNumbers, resolveRow, sumMatchedRows } from '@keyway/rules/quick-order/resolve';
 import useDebounced from '../../hooks/useDebounced';
 import useOnline from '../../hooks/useOnline';
@@ -16,13 +17,7 @@ function lookUpLocally(numbers, products) {
   ]);
   return numbers.flatMap((number) => {
     const product = productsByNumber.get(number) ?? productsByNumber.get(number.toUpperCase());
-    if (!product) return [];
-    return {
-      number,
-      status: product.discontinued ? 'discontinued' : 'matched',
-      product,
-      candidates: [],
-    };
+    return product ? { number, ...toSingleMatch(product) } : [];
   });
 }
 

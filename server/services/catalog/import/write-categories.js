@@ -1,7 +1,6 @@
+const { UNCATEGORIZED_NAME } = require('../categories');
 const { IS_NEW_PRODUCT_SQL } = require('./staging');
 
-// Products without a category path go here, so that they stay browsable.
-const UNCATEGORIZED_NAME = 'Other products';
 const UNCATEGORIZED_PATH_SQL = `ARRAY['${UNCATEGORIZED_NAME}']`;
 
 /** Creates the missing categories, with their ancestors, that valid staged rows refer to. */
@@ -50,9 +49,4 @@ async function refreshCategorySummaries(tx) {
   );
 }
 
-module.exports = {
-  UNCATEGORIZED_NAME,
-  UNCATEGORIZED_PATH_SQL,
-  insertCategories,
-  refreshCategorySummaries,
-};
+module.exports = { UNCATEGORIZED_PATH_SQL, insertCategories, refreshCategorySummaries };
