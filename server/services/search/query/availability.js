@@ -1,15 +1,16 @@
 const { buildStockChangesSql, updateOutOfStock } = require('../storage/stock-changes');
 
-const LATER_CHANGES_SQL = 'transaction_id BETWEEN $1 AND pg_snapshot_xmax(pg_current_snapshot())';
+const LATER_CHANGES_SQL = buildStockChangesSql(`
+  SELECT DISTINCT ON (product_id) product_id, is_in_stock FROM search_stock_changes
+  WHERE transaction_id BETWEEN $1 AND pg_snapshot_xmax(pg_current_snapshot())
+  ORDER BY product_id, id`);
+
 /** Large enough to decide between products that differ only in the length of their names. */
 const OUT_OF_STOCK_WEIGHT = -45;
 
 /** Returns the products that were out of stock before transaction `transactionId` began. */
 async function loadEarlierOutOfStock(reader, transactionId) {
-  const { soldOutIds, restockedIds } = await reader.db.one(
-    buildStockChangesSql(LATER_CHANGES_SQL, 'ASC'),
-    [transactionId],
-  );
+  const { soldOutIds, restockedIds } = await reader.db.one(LATER_CHANGES_SQL, [transactionId]);
   return updateOutOfStock(reader.snapshot, { addedIds: restockedIds, removedIds: soldOutIds });
 }
 

@@ -1,5 +1,6 @@
 // A query has one clause for each token. A product satisfies a clause if it matches any of the
 // clause's alternatives, and it matches an alternative if it is in the postings of all its `keys`.
+const { MAX_SEARCH_CHARS } = require('@keyway/rules/limits');
 const { EMPTY_SET } = require('../sets/set-algebra');
 const { toMeasureKey, toPairKey, toTermKey } = require('../storage/keys');
 const { findHeadIndex, isSearchable, tokenize } = require('../text/tokenize');
@@ -8,6 +9,10 @@ const { toSingular, toStem } = require('../text/word-forms');
 const { PREFIX_CHARS } = require('./dictionary');
 const { listSegmentations } = require('./spelling');
 
+/** Unicode normalization can expand a query, so its tokens are limited as its characters are. */
+const MAX_TOKENS = MAX_SEARCH_CHARS;
+/** Later tokens get no alternatives, so they are reported as dropped. */
+const MAX_MATCHED_TOKENS = 32;
 const MAX_SYNONYM_TOKENS = 5;
 const MAX_DERIVED_TERMS = 3;
 
@@ -86,16 +91,17 @@ function listSpanAlternatives(dictionary, tokens) {
 
 /** Returns the clauses of `query`, as `{ token, isHead, alternatives }`. */
 function buildClauses(dictionary, query) {
-  const allTokens = tokenize(query);
+  const allTokens = tokenize(query).slice(0, MAX_TOKENS);
   const headToken = allTokens[findHeadIndex(allTokens)];
   const tokens = allTokens.filter(isSearchable);
-  const clauses = tokens.map((token) => ({
+  const matchedCount = Math.min(tokens.length, MAX_MATCHED_TOKENS);
+  const clauses = tokens.map((token, index) => ({
     token,
     isHead: token === headToken,
-    alternatives: listAlternatives(dictionary, token),
+    alternatives: index < matchedCount ? listAlternatives(dictionary, token) : [],
   }));
-  for (let start = 0; start < tokens.length; start += 1) {
-    const maxEnd = Math.min(start + MAX_SYNONYM_TOKENS, tokens.length);
+  for (let start = 0; start < matchedCount; start += 1) {
+    const maxEnd = Math.min(start + MAX_SYNONYM_TOKENS, matchedCount);
     for (let end = start + 1; end <= maxEnd; end += 1) {
       const alternatives = listSpanAlternatives(dictionary, tokens.slice(start, end));
       for (const clause of clauses.slice(start, end)) clause.alternatives.push(...alternatives);

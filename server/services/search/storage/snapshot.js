@@ -13,10 +13,19 @@ const { buildStockChangesSql, updateOutOfStock } = require('./stock-changes');
 
 const CACHE_BYTES = 32 * 1024 * 1024;
 
-/** Selects the changes of the transactions that database snapshot $1 did not see. */
-const UNSEEN_CHANGES_SQL = `
-  transaction_id BETWEEN pg_snapshot_xmax($1) AND pg_snapshot_xmax(pg_current_snapshot())
-  OR transaction_id = ANY (ARRAY(SELECT pg_snapshot_xip($1)))`;
+const ALL_CHANGES_SQL = buildStockChangesSql(`
+  SELECT DISTINCT ON (product_id) product_id, is_in_stock FROM search_stock_changes
+  ORDER BY product_id, id DESC`);
+
+/**
+ * The products changed by transactions that database snapshot $1 did not see. It reads their current
+ * stock, because a restored backup can hold old log rows with future transaction ids.
+ */
+const UNSEEN_CHANGES_SQL = buildStockChangesSql(`
+  SELECT product_id, qty > 0 AS is_in_stock FROM stock WHERE product_id = ANY (ARRAY(
+    SELECT product_id FROM search_stock_changes
+    WHERE transaction_id BETWEEN pg_snapshot_xmax($1) AND pg_snapshot_xmax(pg_current_snapshot())
+       OR transaction_id = ANY (ARRAY(SELECT pg_snapshot_xip($1)))))`);
 
 /** Returns the columns by segment. A column with the same revision in `previous` is reused. */
 async function loadColumns(tx, previous) {
@@ -58,7 +67,7 @@ async function loadSnapshot(db, previous) {
     const { version, specNames, lastIndexedId, ...stockState } = await tx.one(
       `SELECT version, spec_names, last_indexed_id, pg_current_snapshot()::text AS database_snapshot,
               stock_changes.*
-       FROM catalog_state, search_state, (${buildStockChangesSql('true', 'DESC')}) stock_changes`,
+       FROM catalog_state, search_state, (${ALL_CHANGES_SQL}) stock_changes`,
     );
     const categories = await loadCategories(tx);
     const sets = new SetAlgebra(lastIndexedId);
@@ -97,7 +106,7 @@ async function refreshSnapshot(db, snapshot) {
   if (!snapshot) return loadSnapshot(db);
   const { version, ...stockState } = await db.one(
     `SELECT version, pg_current_snapshot()::text AS database_snapshot, stock_changes.*
-     FROM catalog_state, (${buildStockChangesSql(UNSEEN_CHANGES_SQL, 'DESC')}) stock_changes`,
+     FROM catalog_state, (${UNSEEN_CHANGES_SQL}) stock_changes`,
     [snapshot.databaseSnapshot],
   );
   if (version !== snapshot.version) return loadSnapshot(db, snapshot);

@@ -1,13 +1,12 @@
 /**
- * Returns SQL for one row of `sold_out_ids` and `restocked_ids`, from the logged changes that meet
- * `conditionSql`. A product's first change counts if `direction` is 'ASC', and its last if 'DESC'.
+ * Returns SQL for one row of `sold_out_ids` and `restocked_ids`. `changesSql` selects one row of
+ * `product_id` and `is_in_stock` for each changed product.
  */
-function buildStockChangesSql(conditionSql, direction) {
+function buildStockChangesSql(changesSql) {
   return `
     SELECT json_agg(product_id) FILTER (WHERE NOT is_in_stock) AS sold_out_ids,
            json_agg(product_id) FILTER (WHERE is_in_stock) AS restocked_ids
-    FROM (SELECT DISTINCT ON (product_id) product_id, is_in_stock FROM search_stock_changes
-          WHERE ${conditionSql} ORDER BY product_id, id ${direction}) change`;
+    FROM (${changesSql}) change`;
 }
 
 /** Returns the snapshot's out-of-stock set with `addedIds` and without `removedIds`. */
