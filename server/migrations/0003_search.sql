@@ -53,8 +53,8 @@ CREATE TABLE search_repair_models (
 CREATE INDEX search_repair_models_by_key ON search_repair_models (model_key, brand_id)
   INCLUDE (product_id, model);
 
--- The fields of a product that determine its postings, as JSON text.
-CREATE FUNCTION build_search_document(product products) RETURNS text LANGUAGE sql STABLE AS $$
+-- The fields of a product that determine its postings, as JSON.
+CREATE FUNCTION build_search_document(product products) RETURNS json LANGUAGE sql STABLE AS $$
   SELECT json_build_object(
     'name', product.name,
     'mfrName', product.mfr_name,
@@ -64,14 +64,14 @@ CREATE FUNCTION build_search_document(product products) RETURNS text LANGUAGE sq
     'compatibleModels', product.compatible_models,
     'specs', product.specs,
     'discontinued', product.discontinued
-  )::text
+  )
 $$;
 
 -- Products updated since they were indexed. old_document is the indexed document, or NULL if only
 -- the list price changed.
 CREATE TABLE search_stale_products (
   product_id integer PRIMARY KEY,
-  old_document text
+  old_document json
 );
 
 CREATE FUNCTION mark_product_stale() RETURNS trigger LANGUAGE plpgsql AS $$

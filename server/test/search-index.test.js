@@ -73,6 +73,14 @@ describe('the search index', () => {
       assert.deepEqual(getSkus(items), ['A1']);
     });
 
+    test('contains every product of an import that is analyzed in worker threads', async () => {
+      await importProducts(
+        keyway,
+        buildRows(5000, 'T', 'Rivet, Aluminum Body, Steel Mandrel, Domed'),
+      );
+      assert.equal((await getData(buyer, '/products', { q: 'rivet' })).total, 5000);
+    });
+
     test('is rebuilt if its stored format version differs', async () => {
       await keyway.db.run(
         'UPDATE search_state SET format_version = 0; DELETE FROM search_postings',

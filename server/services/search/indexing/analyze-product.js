@@ -69,8 +69,7 @@ function collectTextEntries(document, nameTokens, category) {
   addField(analyzeSharedText(document.mfrName ?? ''), { isSecondary: false });
   addField(analyzeTokens(nameTokens.slice(mainLength)), { isSecondary: true });
   addField(analyzeCategoryPath(category.path), { isSecondary: true });
-  for (const text of secondaryTexts)
-    addField(analyzeSharedText(String(text)), { isSecondary: true });
+  for (const text of secondaryTexts) addField(analyzeSharedText(text), { isSecondary: true });
   return { postingKeys, words };
 }
 
@@ -84,9 +83,9 @@ function collectWordOrderKeys(tokens) {
   return postingKeys;
 }
 
-function collectFilterKeys(document, category, brandId) {
+function collectFilterKeys(document, category) {
   const postingKeys = [keys.ON_SALE_KEY, ...category.lineage.map(keys.toCategoryKey)];
-  if (document.mfrName) postingKeys.push(keys.toBrandKey(brandId));
+  if (document.mfrName) postingKeys.push(keys.toBrandKey(document.mfrName));
   if (document.isFeatured) postingKeys.push(keys.FEATURED_KEY);
   if (document.isRepairPart) postingKeys.push(keys.REPAIR_PART_KEY);
   for (const [name, value] of Object.entries(document.specs)) {
@@ -122,14 +121,14 @@ function hashProductLine({ categoryId, mfrName }, nameTokens, titleTokens) {
  * Returns `{ postingKeys, words, phrases, nameWordCount, lineHash }` for `document`, the parsed
  * result of the SQL function build_search_document. `postingKeys` can contain duplicates.
  */
-function analyzeProduct(document, category, brandId) {
+function analyzeProduct(document, category) {
   const nameTokens = tokenize(document.name);
   const indexableTokens = nameTokens.filter(isIndexable);
   const titleTokens = selectTitleTokens(nameTokens);
   const { postingKeys, words } = collectTextEntries(document, nameTokens, category);
   postingKeys.push(
     ...collectWordOrderKeys(indexableTokens),
-    ...collectFilterKeys(document, category, brandId),
+    ...collectFilterKeys(document, category),
     ...(document.name.match(HYPHENATED_NUMBER) ?? []).map(keys.toNameNumberKey),
     keys.toFamilyKey(document, nameTokens),
   );
@@ -142,4 +141,4 @@ function analyzeProduct(document, category, brandId) {
   return { postingKeys, words, phrases, nameWordCount, lineHash };
 }
 
-module.exports = { MAX_SPEC_CHARS, analyzeProduct };
+module.exports = { analyzeProduct };

@@ -1,56 +1,30 @@
-const { partKey } = require('@keyway/rules/part-number');
-const { MAX_SEARCH_CHARS } = require('@keyway/rules/limits');
+const ENTRIES_SQL = `unnest($1::int[], $2::text[], $3::int[], $4::text[])
+  AS entry (brand_id, model_key, product_id, model)`;
 
-const RECORDS_SQL = `json_to_recordset($1)
-  AS entry ("brandId" int, "modelKey" text, "productId" int, model text)`;
+const toEntryValues = (brands, entries) => [
+  entries.map((entry) => brands.registerBrand(entry.mfrName)),
+  entries.map((entry) => entry.modelKey),
+  entries.map((entry) => entry.productId),
+  entries.map((entry) => entry.model),
+];
 
-function toModelRows(productId, brandId, document) {
-  if (!document.isRepairPart) return [];
-  return document.compatibleModels
-    .filter((model) => model.length <= MAX_SEARCH_CHARS)
-    .map((model) => ({ brandId, modelKey: partKey(model), productId, model }));
-}
-
-/** Buffers changes to search_repair_models. Removals are applied before additions. */
-class ModelWriter {
-  #tx;
-  #additions = [];
-  #removals = [];
-
-  constructor(tx) {
-    this.#tx = tx;
+/** Deletes `removals` from search_repair_models, then inserts `additions`. */
+async function writeModelChanges(tx, brands, additions, removals) {
+  if (removals.length > 0) {
+    await tx.run(
+      `DELETE FROM search_repair_models stored USING ${ENTRIES_SQL}
+       WHERE (stored.brand_id, stored.model_key, stored.product_id)
+           = (entry.brand_id, entry.model_key, entry.product_id)`,
+      toEntryValues(brands, removals),
+    );
   }
-
-  get bufferedRowCount() {
-    return this.#additions.length + this.#removals.length;
-  }
-
-  addProduct(productId, brandId, document) {
-    this.#additions.push(...toModelRows(productId, brandId, document));
-  }
-
-  removeProduct(productId, brandId, document) {
-    this.#removals.push(...toModelRows(productId, brandId, document));
-  }
-
-  async flushChanges() {
-    if (this.#removals.length > 0) {
-      await this.#tx.run(
-        `DELETE FROM search_repair_models USING ${RECORDS_SQL}
-         WHERE brand_id = "brandId" AND model_key = "modelKey" AND product_id = "productId"`,
-        [JSON.stringify(this.#removals)],
-      );
-    }
-    if (this.#additions.length > 0) {
-      await this.#tx.run(
-        `INSERT INTO search_repair_models (brand_id, model_key, product_id, model)
-         SELECT * FROM ${RECORDS_SQL} ON CONFLICT DO NOTHING`,
-        [JSON.stringify(this.#additions)],
-      );
-    }
-    this.#additions = [];
-    this.#removals = [];
+  if (additions.length > 0) {
+    await tx.run(
+      `INSERT INTO search_repair_models (brand_id, model_key, product_id, model)
+       SELECT * FROM ${ENTRIES_SQL} ON CONFLICT DO NOTHING`,
+      toEntryValues(brands, additions),
+    );
   }
 }
 
-module.exports = { ModelWriter };
+module.exports = { writeModelChanges };

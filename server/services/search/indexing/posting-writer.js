@@ -2,37 +2,10 @@ const { RoaringBitmap32 } = require('roaring-wasm');
 const { decodeBitmap, encodeBitmap } = require('../storage/format');
 
 const KEYS_PER_STATEMENT = 500;
-const MAX_PENDING_IDS = 128;
 
-/** A set of ids. They enter the bitmap in groups, since each call into WebAssembly is costly. */
-class IdBuffer {
-  #bitmap = null;
-  #pendingIds = [];
-
-  addId(id) {
-    this.#pendingIds.push(id);
-    if (this.#pendingIds.length === MAX_PENDING_IDS) this.toBitmap();
-  }
-
-  toBitmap() {
-    this.#bitmap ??= new RoaringBitmap32();
-    this.#bitmap.addMany(this.#pendingIds);
-    this.#pendingIds = [];
-    return this.#bitmap;
-  }
-
-  dispose() {
-    this.#bitmap?.dispose();
-  }
-}
-
-function addToBuffer(buffersByKey, key, productId) {
-  let buffer = buffersByKey.get(key);
-  if (!buffer) {
-    buffer = new IdBuffer();
-    buffersByKey.set(key, buffer);
-  }
-  buffer.addId(productId);
+function addToBitmap(bitmapsByKey, key, productIds) {
+  if (!bitmapsByKey.has(key)) bitmapsByKey.set(key, new RoaringBitmap32());
+  bitmapsByKey.get(key).addMany(productIds);
 }
 
 /** Buffers changes to the postings of one segment. Removals are applied before additions. */
@@ -51,12 +24,12 @@ class PostingWriter {
     return this.#additions.size + this.#removals.size;
   }
 
-  addProduct(key, productId) {
-    addToBuffer(this.#additions, key, productId);
+  addIds(key, productIds) {
+    addToBitmap(this.#additions, key, productIds);
   }
 
-  removeProduct(key, productId) {
-    addToBuffer(this.#removals, key, productId);
+  removeIds(key, productIds) {
+    addToBitmap(this.#removals, key, productIds);
   }
 
   async flushChanges() {
@@ -65,9 +38,9 @@ class PostingWriter {
     for (let start = 0; start < keys.length; start += KEYS_PER_STATEMENT) {
       await this.#writePostings(keys.slice(start, start + KEYS_PER_STATEMENT));
     }
-    for (const buffersByKey of [this.#additions, this.#removals]) {
-      for (const buffer of buffersByKey.values()) buffer.dispose();
-      buffersByKey.clear();
+    for (const bitmapsByKey of [this.#additions, this.#removals]) {
+      for (const bitmap of bitmapsByKey.values()) bitmap.dispose();
+      bitmapsByKey.clear();
     }
   }
 
@@ -90,8 +63,8 @@ class PostingWriter {
     let byteOffset = 0;
     for (const key of keys) {
       const bitmap = decodeBitmap(storedBitmaps.get(key) ?? Buffer.alloc(0));
-      if (this.#removals.has(key)) bitmap.andNotInPlace(this.#removals.get(key).toBitmap());
-      if (this.#additions.has(key)) bitmap.orInPlace(this.#additions.get(key).toBitmap());
+      if (this.#removals.has(key)) bitmap.andNotInPlace(this.#removals.get(key));
+      if (this.#additions.has(key)) bitmap.orInPlace(this.#additions.get(key));
       const buffer = encodeBitmap(bitmap);
       productCounts.push(bitmap.size);
       byteOffsets.push(byteOffset);

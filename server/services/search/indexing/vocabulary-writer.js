@@ -9,8 +9,11 @@ class VocabularyWriter {
     this.#kind = kind;
   }
 
-  adjustCounts(texts, delta) {
-    for (const text of texts) this.#deltas.set(text, (this.#deltas.get(text) ?? 0) + delta);
+  /** Both arguments are Maps from text to a number of products. */
+  adjustCounts(addedCounts, removedCounts) {
+    const addDelta = (text, delta) => this.#deltas.set(text, (this.#deltas.get(text) ?? 0) + delta);
+    for (const [text, count] of addedCounts) addDelta(text, count);
+    for (const [text, count] of removedCounts) addDelta(text, -count);
   }
 
   async flushChanges() {

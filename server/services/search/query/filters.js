@@ -9,15 +9,12 @@ function parseSpecFilter(filter) {
 const toSpecFilterName = (specName) => `spec:${specName.split(':')[0]}`;
 
 /** Returns a Map from filter name to posting keys. A product must match one key of each filter. */
-function listFilterKeys(snapshot, { categoryId, brands, specs, featured, repairPartsOnly }) {
+function listFilterKeys({ categoryId, brands, specs, featured, repairPartsOnly }) {
   const keysByFilter = new Map();
   if (categoryId) keysByFilter.set('category', [keys.toCategoryKey(Number(categoryId))]);
   if (featured) keysByFilter.set('featured', [keys.FEATURED_KEY]);
   if (repairPartsOnly) keysByFilter.set('repairPart', [keys.REPAIR_PART_KEY]);
-  if (brands.length > 0) {
-    const brandIds = brands.map((name) => snapshot.brands.findId(name)).filter(Boolean);
-    keysByFilter.set('brand', brandIds.map(keys.toBrandKey));
-  }
+  if (brands.length > 0) keysByFilter.set('brand', brands.map(keys.toBrandKey));
   for (const filter of specs) {
     const filterName = toSpecFilterName(parseSpecFilter(filter).name);
     keysByFilter.set(filterName, [
@@ -31,7 +28,7 @@ function listFilterKeys(snapshot, { categoryId, brands, specs, featured, repairP
 /** Returns a Map from the name of each active filter in `criteria` to the products that pass it. */
 async function loadFilters(reader, criteria) {
   const { snapshot } = reader;
-  const keysByFilter = listFilterKeys(snapshot, criteria);
+  const keysByFilter = listFilterKeys(criteria);
   await reader.loadPostings([...keysByFilter.values()].flat());
   const filters = new Map();
   for (const [name, postingKeys] of keysByFilter) {

@@ -2,7 +2,7 @@
 const { RoaringBitmap32 } = require('roaring-wasm');
 
 /** Increase this when the tokenizer, the keys or the storage format change. It forces a rebuild. */
-const INDEX_FORMAT_VERSION = 2;
+const INDEX_FORMAT_VERSION = 3;
 
 /** Product ids are partitioned into segments, so an update rewrites at most 32 kB of a posting. */
 const SEGMENT_SIZE = 2 ** 18;

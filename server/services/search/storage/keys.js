@@ -42,7 +42,7 @@ function toPairKey(firstTerm, secondTerm) {
 /** Products in category `categoryId` or its descendants. */
 const toCategoryKey = memoize((categoryId) => `c:${categoryId}`);
 
-const toBrandKey = memoize((brandId) => `b:${brandId}`);
+const toBrandKey = memoize((mfrName) => `b:${mfrName.toLowerCase()}`);
 
 /** Products that match `filter`, a spec in the form "Name:Value". */
 const toSpecFilterKey = (filter) => `f:${filter}`;

@@ -1,0 +1,4 @@
+const { workerData } = require('piscina');
+const { analyzeBatch } = require('./analyze-batch');
+
+module.exports = (rowsJson) => analyzeBatch(rowsJson, workerData.categories);
