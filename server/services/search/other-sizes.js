@@ -20,7 +20,10 @@ function extractLabel(name, firstToken, lastToken) {
   const text = normalized.length === name.length ? name : normalized;
   // The tokens of "#10" and "X-Large" start after these prefixes.
   const prefix = text.slice(0, firstToken.start).match(/(#|\bx+-)$/i)?.[0] ?? '';
-  return prefix + text.slice(firstToken.start, lastToken.end);
+  // One word that ends the phrase names what a bare number counts, as in "5 PK".
+  const countedNoun = text.slice(lastToken.end).match(/^[ -][a-z]+(?=[,)]|$)/i)?.[0] ?? '';
+  const suffix = lastToken.unit ? '' : countedNoun;
+  return prefix + text.slice(firstToken.start, lastToken.end) + suffix;
 }
 
 /** Returns how many leading tokens all `tokenLists` share, leaving at least one in each list. */

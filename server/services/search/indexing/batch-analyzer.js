@@ -42,7 +42,7 @@ class BatchAnalyzer {
       maxThreads: THREAD_COUNT,
       workerData: { categories: this.#categories },
       // With a low heap limit, V8 collects garbage before the heap grows far past its live size.
-      resourceLimits: { maxYoungGenerationSizeMb: 24, maxOldGenerationSizeMb: 512 },
+      resourceLimits: { maxYoungGenerationSizeMb: 16, maxOldGenerationSizeMb: 256 },
     });
     return this.#workerPool.run(rowsJson);
   }

@@ -1,5 +1,5 @@
 // Reads the products to index as JSON text, in the form that `analyzeBatch` takes.
-const IDS_PER_BATCH = 4096;
+const IDS_PER_BATCH = 2048;
 
 const CHANGED_PRODUCTS_SQL = `
   WITH stale AS (

@@ -27,6 +27,15 @@ const UNSEEN_CHANGES_SQL = buildStockChangesSql(`
     WHERE transaction_id BETWEEN pg_snapshot_xmax($1) AND pg_snapshot_xmax(pg_current_snapshot())
        OR transaction_id = ANY (ARRAY(SELECT pg_snapshot_xip($1)))))`);
 
+/** Category and brand ids usually fit in 16 bits, which halves the memory of their columns. */
+function narrowColumn(values) {
+  if (values.BYTES_PER_ELEMENT <= 2) return values;
+  for (let index = 0; index < values.length; index += 1) {
+    if (values[index] >= 2 ** 16) return values;
+  }
+  return new Uint16Array(values);
+}
+
 /** Returns the columns by segment. A column with the same revision in `previous` is reused. */
 async function loadColumns(tx, previous) {
   const columns = [];
@@ -39,7 +48,7 @@ async function loadColumns(tx, previous) {
       const { data } = await tx.one('SELECT data FROM search_columns WHERE revision = $1', [
         revision,
       ]);
-      values = decodeColumn(name, data);
+      values = narrowColumn(decodeColumn(name, data));
     }
     columnsByRevision.set(revision, values);
     columns[segment] = { ...columns[segment], [name]: values };
