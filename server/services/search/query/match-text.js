@@ -2,7 +2,8 @@ const { evaluateQuery, intersectClauses } = require('./clauses');
 const { applyCorrections, findCorrections } = require('./corrections');
 const { findNearestProducts } = require('./nearest');
 const { selectTopProducts } = require('./ranking');
-const { calculateClauseWeight, loadSignals } = require('./signals');
+const { MAX_ANALYZED_PRODUCTS } = require('./scoped-postings');
+const { calculateClauseWeight, listClauseSignals, loadSignals } = require('./signals');
 
 /** A shorter result list is padded to this length with partial matches. */
 const MIN_RESULT_COUNT = 10;
@@ -32,14 +33,28 @@ function relaxClauses(reader, clauses) {
   return matches.isEmpty ? findNearestProducts(reader, clauses) : matches;
 }
 
-function padWithPartialMatches(reader, matches, { clauses, signals }) {
-  const candidates = reader.sets.subtractSet(findNearestProducts(reader, clauses), matches);
-  const entries = selectTopProducts(reader, candidates, {
+/** Returns `matches` and the best of the other `candidates`, up to `size` products in total. */
+function extendMatches(reader, matches, candidates, { signals, size }) {
+  const { sets } = reader;
+  const entries = selectTopProducts(reader, sets.subtractSet(candidates, matches), {
     ordering: 'relevance',
     signals,
-    limit: MIN_RESULT_COUNT - matches.size,
+    limit: size - matches.size,
   });
-  return reader.sets.unionSets([matches, reader.sets.createSet(entries.map(({ id }) => id))]);
+  return sets.unionSets([matches, sets.createSet(entries.map(({ id }) => id))]);
+}
+
+/** Returns `{ matches, signals }`, with `matches` extended by the best partial matches. */
+async function padWithPartialMatches(reader, matches, clauses) {
+  const shortlist = extendMatches(reader, matches, findNearestProducts(reader, clauses), {
+    signals: listClauseSignals(clauses),
+    size: MAX_ANALYZED_PRODUCTS,
+  });
+  const signals = await loadSignals(reader, clauses, shortlist);
+  return {
+    matches: extendMatches(reader, matches, shortlist, { signals, size: MIN_RESULT_COUNT }),
+    signals,
+  };
 }
 
 /**
@@ -61,14 +76,14 @@ async function matchText(reader, query, options) {
   }));
 
   const isNearest = evaluation.fullMatches.isEmpty && canRelax;
-  let matches = isNearest ? relaxClauses(reader, clauses) : evaluation.fullMatches;
+  const matches = isNearest ? relaxClauses(reader, clauses) : evaluation.fullMatches;
   if (matches.isEmpty) return { ...evaluation, matches, clauses, signals: [], isNearest: false };
 
-  const signals = await loadSignals(reader, clauses);
+  const result = { ...evaluation, clauses, isNearest };
   if (canRelax && canPad && matches.size < MIN_RESULT_COUNT) {
-    matches = padWithPartialMatches(reader, matches, { clauses, signals });
+    return { ...result, ...(await padWithPartialMatches(reader, matches, clauses)) };
   }
-  return { ...evaluation, matches, clauses, signals, isNearest };
+  return { ...result, matches, signals: await loadSignals(reader, clauses, matches) };
 }
 
 module.exports = { matchText };

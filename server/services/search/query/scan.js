@@ -23,6 +23,14 @@ function addScores(ids, firstId, weight) {
   for (let index = 0; index < ids.length; index += 1) scoreBuffer[ids[index] - firstId] += weight;
 }
 
+function sumWeightsBySet(signals) {
+  const weightsBySet = new Map();
+  for (const { matches, weight } of signals) {
+    weightsBySet.set(matches, (weightsBySet.get(matches) ?? 0) + weight);
+  }
+  return weightsBySet;
+}
+
 /**
  * Like `scanSegments`, and also yields `scores`, indexed by offset. A product's score is the sum of
  * the weights of the `signals` (`{ matches, weight }`, with integer weights) that contain it.
@@ -30,7 +38,7 @@ function addScores(ids, firstId, weight) {
 function* scanScores(reader, candidates, signals) {
   let baseScore = 0;
   const partialSignals = [];
-  for (const { matches, weight } of signals) {
+  for (const [matches, weight] of sumWeightsBySet(signals)) {
     const subset = reader.sets.intersectSets([candidates, matches]);
     if (subset.size === candidates.size) baseScore += weight;
     else if (!subset.isEmpty) partialSignals.push({ subset, weight });

@@ -1,6 +1,7 @@
 // Relevance is the sum of the weights of the signals that a product matches, less a penalty for the
 // length of its name. Weights are integers, so that a cursor can hold a score exactly.
 const { toDimensionKey, toHeadKey, toPairKey, toSecondaryKey } = require('../storage/keys');
+const { loadScopedPostings } = require('./scoped-postings');
 
 const BASE_CLAUSE_WEIGHT = 400;
 const RARITY_WEIGHT = 100;
@@ -75,27 +76,32 @@ function listPostingSignals(dictionary, clause, nextClause) {
   return signals;
 }
 
-/** Returns the ranking signals of weighted `clauses`, as `{ matches, weight }`. */
-async function loadSignals(reader, clauses) {
+/** Returns the signals for how well a product satisfies each of the weighted `clauses`. */
+function listClauseSignals(clauses) {
+  return clauses.flatMap(({ relaxedMatches, matches, exactMatches, weight }) => [
+    { matches: relaxedMatches, weight: Math.round(weight * FALLBACK_SHARE) },
+    { matches, weight: Math.round(weight * (1 - FALLBACK_SHARE)) },
+    { matches: exactMatches, weight: EXACT_FORM_WEIGHT },
+  ]);
+}
+
+/** Returns all signals that rank `products` for the weighted `clauses`, as `{ matches, weight }`. */
+async function loadSignals(reader, clauses, products) {
   const postingSignals = clauses.flatMap((clause, index) =>
     listPostingSignals(reader.snapshot.dictionary, clause, clauses[index + 1]),
   );
-  await reader.loadPostings(postingSignals.flatMap((signal) => signal.keys));
+  const postings = await loadScopedPostings(
+    reader,
+    postingSignals.flatMap((signal) => signal.keys),
+    products,
+  );
   return [
-    ...clauses.map((clause) => ({
-      matches: clause.relaxedMatches,
-      weight: Math.round(clause.weight * FALLBACK_SHARE),
-    })),
-    ...clauses.map((clause) => ({
-      matches: clause.matches,
-      weight: Math.round(clause.weight * (1 - FALLBACK_SHARE)),
-    })),
-    ...clauses.map((clause) => ({ matches: clause.exactMatches, weight: EXACT_FORM_WEIGHT })),
+    ...listClauseSignals(clauses),
     ...postingSignals.map(({ keys, weight }) => ({
-      matches: reader.sets.unionSets(reader.getPostings([...new Set(keys)])),
+      matches: reader.sets.unionSets(keys.map((key) => postings.get(key))),
       weight,
     })),
   ];
 }
 
-module.exports = { calculateClauseWeight, loadSignals };
+module.exports = { calculateClauseWeight, listClauseSignals, loadSignals };

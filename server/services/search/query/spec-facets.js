@@ -1,7 +1,7 @@
 const { toPrefixRange } = require('../storage/format');
 const { getCachedSize } = require('../storage/index-reader');
 const { toSpecFacetPrefix, toSpecFilterKey } = require('../storage/keys');
-const { POSTING_COLUMNS_SQL, decodePosting } = require('../storage/postings');
+const { POSTING_COLUMNS_SQL, decodePostings } = require('../storage/postings');
 const { sortBySize } = require('../text/size-order');
 const { applyFilters, parseSpecFilter, toSpecFilterName } = require('./filters');
 
@@ -22,13 +22,12 @@ async function loadCategorySpecs({ db, snapshot }, categoryId) {
        FROM (SELECT key, sum(product_count) AS product_count FROM search_postings
              WHERE key BETWEEN $1 AND $2 GROUP BY key) spec_value
        GROUP BY 1 HAVING count(*) <= ${MAX_VALUES_PER_SPEC}
-       ORDER BY sum(product_count) DESC, 1 LIMIT ${MAX_SPECS_PER_CATEGORY}))
-     GROUP BY key`,
+       ORDER BY sum(product_count) DESC, 1 LIMIT ${MAX_SPECS_PER_CATEGORY}))`,
     toPrefixRange(prefix),
   );
-  const entries = rows.map((row) => {
-    const [, name, value] = row.key.split('\t');
-    return { name, value, products: decodePosting(snapshot.sets, row) };
+  const entries = [...decodePostings(snapshot.sets, rows)].map(([key, products]) => {
+    const [, name, value] = key.split('\t');
+    return { name, value, products };
   });
   const { specNames } = snapshot;
   entries.sort((a, b) => specNames.indexOf(a.name) - specNames.indexOf(b.name));

@@ -33,6 +33,10 @@ class ProductSet {
     return this.ids[findLowerBound(this.ids, id)] === id;
   }
 
+  toArray() {
+    return [...(this.ids ?? extractIds(this.bitset, 0, new Uint32Array(this.size)))];
+  }
+
   /**
    * Returns the ids from `firstId` up to but excluding `endId`, both multiples of 32. The result is
    * read-only, and can be a view of `buffer`.

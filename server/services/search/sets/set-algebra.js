@@ -6,6 +6,9 @@ const { ProductSet, findLowerBound } = require('./product-set');
 /** A set is sparse if it holds at most one in this many ids. */
 const SPARSE_RATIO = 32;
 
+/** Sets of up to this size are handled id by id, which is faster than building a bitset. */
+const SMALL_SET_SIZE = 300;
+
 const EMPTY_SET = new ProductSet({ ids: new Uint32Array(0) });
 
 /** Creates and combines sets of the ids from 0 to `maxId`. A result can be one of the operands. */
@@ -66,6 +69,8 @@ class SetAlgebra {
       .filter((set) => !set.isEmpty)
       .sort((a, b) => b.size - a.size);
     if (operands.length <= 1) return operands[0] ?? EMPTY_SET;
+    if (operands[0].size <= SMALL_SET_SIZE)
+      return this.createSet(operands.flatMap((set) => set.toArray()));
     this.#resultBitset.fill(0);
     for (const { ids, bitset } of operands) {
       if (ids) bitsets.addIds(this.#resultBitset, ids);
@@ -102,7 +107,10 @@ class SetAlgebra {
   }
 
   #filterSparseSet(sparseSet, otherSet, expectedBit) {
-    if (sparseSet.isEmpty) return sparseSet;
+    if (sparseSet.size <= SMALL_SET_SIZE) {
+      const ids = sparseSet.ids.filter((id) => Number(otherSet.has(id)) === expectedBit);
+      return new ProductSet({ ids });
+    }
     const size = bitsets.filterIds(
       sparseSet.ids,
       this.#toBitset(otherSet),

@@ -1,44 +1,49 @@
 // Decodes rows of search_postings into product sets.
 const { SEGMENT_SIZE, decodeBitmap } = require('./format');
 
-/** The select list that `decodePosting` reads, for a query that is grouped by key. */
-const POSTING_COLUMNS_SQL = `key, sum(product_count) AS product_count,
-  json_agg(length(bitmap) ORDER BY segment) AS byte_counts,
-  string_agg(bitmap, '' ORDER BY segment) AS bitmaps`;
+/** The select list for `decodePostings`. Base64 is a third shorter than pg's hexadecimal text. */
+const POSTING_COLUMNS_SQL = "key, segment, product_count, encode(bitmap, 'base64') AS bitmap";
 
 const idBuffer = new Uint32Array(SEGMENT_SIZE);
+/** A serialized bitmap takes at most one bit for each id of its segment, plus a short header. */
+const byteBuffer = Buffer.alloc(SEGMENT_SIZE / 4);
 
-/** Yields the ids of each segment in `row`. An array is valid until the next one is requested. */
-function* readSegmentIds({ bitmaps, byteCounts }) {
-  let byteOffset = 0;
-  for (const byteCount of byteCounts) {
-    const bitmap = decodeBitmap(bitmaps.subarray(byteOffset, byteOffset + byteCount));
+/** Yields the ids of the `rows` of one key in ascending order. Each array replaces the previous. */
+function* readSegmentIds(rows) {
+  for (const row of rows.toSorted((a, b) => a.segment - b.segment)) {
+    const byteCount = byteBuffer.write(row.bitmap, 'base64');
+    const bitmap = decodeBitmap(byteBuffer.subarray(0, byteCount));
     const ids = bitmap.toUint32Array(idBuffer);
     bitmap.dispose();
-    byteOffset += byteCount;
     yield ids;
   }
 }
 
-const decodePosting = (sets, row) => sets.concatenateChunks(readSegmentIds(row), row.productCount);
-
-function readPostingRows(db, keys) {
-  return db.all(
-    `SELECT ${POSTING_COLUMNS_SQL} FROM search_postings WHERE key = ANY($1) GROUP BY key`,
-    [keys],
-  );
+/** Returns a Map from each key in `rows` to its set. `sets` is a SetAlgebra. */
+function decodePostings(sets, rows) {
+  const rowsByKey = new Map(rows.map((row) => [row.key, []]));
+  for (const row of rows) rowsByKey.get(row.key).push(row);
+  const postings = new Map();
+  for (const [key, keyRows] of rowsByKey) {
+    const productCount = keyRows.reduce((sum, row) => sum + row.productCount, 0);
+    postings.set(key, sets.concatenateChunks(readSegmentIds(keyRows), productCount));
+  }
+  return postings;
 }
 
-/** Returns a Map from each of `keys` that has products to its set. `sets` is a SetAlgebra. */
+function readPostingRows(db, keys) {
+  return db.all(`SELECT ${POSTING_COLUMNS_SQL} FROM search_postings WHERE key = ANY($1)`, [keys]);
+}
+
+/** Returns a Map from each of `keys` that has products to its set. */
 async function readPostings(db, sets, keys) {
-  const rows = await readPostingRows(db, keys);
-  return new Map(rows.map((row) => [row.key, decodePosting(sets, row)]));
+  return decodePostings(sets, await readPostingRows(db, keys));
 }
 
 /** Returns the ascending product ids of the posting `key`. */
 async function readPostingIds(db, key) {
-  const [row] = await readPostingRows(db, [key]);
-  return row ? Array.from(readSegmentIds(row), (ids) => [...ids]).flat() : [];
+  const rows = await readPostingRows(db, [key]);
+  return Array.from(readSegmentIds(rows), (ids) => [...ids]).flat();
 }
 
-module.exports = { POSTING_COLUMNS_SQL, decodePosting, readPostingIds, readPostings };
+module.exports = { POSTING_COLUMNS_SQL, decodePostings, readPostingIds, readPostings };

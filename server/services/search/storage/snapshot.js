@@ -11,7 +11,7 @@ const { ON_SALE_KEY, OUT_OF_STOCK_KEY } = require('./keys');
 const { readPostings } = require('./postings');
 const { buildStockChangesSql, updateOutOfStock } = require('./stock-changes');
 
-const CACHE_BYTES = 32 * 1024 * 1024;
+const CACHE_BYTES = 24 * 1024 * 1024;
 
 const ALL_CHANGES_SQL = buildStockChangesSql(`
   SELECT DISTINCT ON (product_id) product_id, is_in_stock FROM search_stock_changes
