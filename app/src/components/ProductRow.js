@@ -57,7 +57,7 @@ export default function ProductRow({
                 )}
                 <View style={[styles.facts, hasCornerButton && styles.besideCornerButton]}>
                   {!hasPriceColumn && price}
-                  {!hideStock && <StockLevel product={product} wanted={qty} />}
+                  {!hideStock && <StockLevel product={product} requestedQty={qty} />}
                   {typeof note !== 'string' && note}
                 </View>
               </Column>

@@ -1,19 +1,19 @@
 import { formatCount } from '@keyway/rules/format';
 import Text from './Text';
 
-function describe({ discontinued, stockQty }, wanted) {
+function describeStock({ discontinued, stockQty }, requestedQty) {
   if (discontinued) return ['error', 'No longer available'];
   if (stockQty === 0) return ['warning', 'Out of stock · can be backordered'];
-  if (stockQty < wanted) return ['warning', `Only ${formatCount(stockQty)} in stock`];
+  if (stockQty < requestedQty) return ['warning', `Only ${formatCount(stockQty)} in stock`];
   return ['success', 'In stock'];
 }
 
-/** Whether there is enough for `wanted`, which is one pack unless given. */
-export default function StockLevel({ product, wanted = product.packQty }) {
-  const [color, words] = describe(product, wanted);
+/** Shows whether the stock of `product` covers `requestedQty`. */
+export default function StockLevel({ product, requestedQty = product.packQty }) {
+  const [color, label] = describeStock(product, requestedQty);
   return (
     <Text variant="small" strong color={color}>
-      {words}
+      {label}
     </Text>
   );
 }

@@ -1,21 +1,19 @@
 import { formatMoney } from '@keyway/rules/format';
+import { formatDeliveryFee } from '@keyway/rules/order-format';
 import Column from './Column';
 import Divider from './Divider';
 import Fact from './Fact';
 import Row from './Row';
 import Text from './Text';
 
-/** The sums of a cart, an order or a request. Savings stand apart: the subtotal already has them off. */
+/** The `totals` of a cart, order or request. `subtotalCents` is already net of `savingsCents`. */
 export default function Totals({
   totals: { subtotalCents, savingsCents, deliveryFeeCents, totalCents },
 }) {
   return (
     <Column gap="sm">
       <Fact label="Subtotal" value={formatMoney(subtotalCents)} />
-      <Fact
-        label="Delivery"
-        value={deliveryFeeCents === 0 ? 'Free' : formatMoney(deliveryFeeCents)}
-      />
+      <Fact label="Delivery" value={formatDeliveryFee(deliveryFeeCents)} />
       <Divider />
       <Row spread>
         <Text variant="heading">Total</Text>

@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import { applyCartChange, lineKey, linesByKey } from '@keyway/rules/cart';
 import { totalsOf } from '@keyway/rules/price';
 import { api, request } from '../services/api';
-import { defineChannel, useQueue } from './queue';
+import { defineChannel, sendQueue, useQueue } from './queue';
 import { currentUserId } from './session';
 import { createUserStore } from './userStore';
 
@@ -97,6 +97,18 @@ export async function refreshCart({ force = false } = {}) {
   const restored = useServerCart.getState() === held && data.revision < held.cart?.revision;
   if (restored) useServerCart.setState({ cart: null });
   await storeServerCart(data, { etag });
+}
+
+/** Like `refreshCart`, but never rejects: after a failure, the next poll fetches the cart. */
+export const tryRefreshCart = (options) => refreshCart(options).catch(() => {});
+
+/** Posts to `path`, a route that adds lines to the cart, and resolves to its response. */
+export async function postCartUpdate(path) {
+  // A queued change to those lines must reach the server before they are added.
+  await sendQueue();
+  const response = await api.post(path);
+  await tryRefreshCart();
+  return response;
 }
 
 /** Stores fields of the checkout form with the cart, where the buyer's other devices see them. */

@@ -2,7 +2,7 @@
 import { randomUUID } from 'expo-crypto';
 import { plural } from '@keyway/rules/format';
 import { changeList } from './lists';
-import { showError, showToast } from './toast';
+import { showError, showRemovalToast } from './toast';
 
 const toAddChange = ({ product, qty }) => ({ op: 'add', product, qty });
 
@@ -40,8 +40,7 @@ export const setListItemQty = (list, product, qty) =>
 export async function removeListItem(list, item) {
   try {
     await changeList(list, [{ op: 'remove', product: item.product }]);
-    const restoreItem = () => addListItems(list, [item]).catch(showError);
-    showToast(`Removed ${item.product.name}.`, { action: { title: 'Undo', onPress: restoreItem } });
+    showRemovalToast(item.product, () => addListItems(list, [item]).catch(showError));
   } catch (error) {
     showError(error);
   }

@@ -9,4 +9,7 @@ export const showToast = (message, { action, tone = 'success' } = {}) =>
 
 export const showError = (error) => showToast(error.message, { tone: 'error' });
 
+export const showRemovalToast = (product, onUndo) =>
+  showToast(`Removed ${product.name}.`, { action: { title: 'Undo', onPress: onUndo } });
+
 export const hideToast = () => useToast.setState({ toast: null });

@@ -1,12 +1,11 @@
 import { useState } from 'react';
-import { formatAddressLines } from '@keyway/rules/order-format';
-import Choice from '../../components/Choice';
-import Column from '../../components/Column';
 import Dialog from '../../components/Dialog';
 import MenuRow from '../../components/MenuRow';
 import QueryState from '../../components/QueryState';
+import RadioGroup from '../../components/RadioGroup';
 import useApiQuery from '../../hooks/useApiQuery';
 import useGo from '../../hooks/useGo';
+import { toAddressOption } from './addressOptions';
 
 /**
  * A menu row that shows the address `addressId` and, given `onChange`, opens a picker.
@@ -17,6 +16,7 @@ export default function DefaultAddressRow({ title, addressId, nullTitle, onChang
   const query = useApiQuery('/account/addresses');
   const [isOpen, setIsOpen] = useState(false);
   const selectedAddress = query.data?.items.find(({ id }) => id === addressId);
+  const nullOptions = nullTitle ? [{ value: null, title: nullTitle }] : [];
 
   function selectAddress(selectedId) {
     setIsOpen(false);
@@ -45,26 +45,12 @@ export default function DefaultAddressRow({ title, addressId, nullTitle, onChang
         <Dialog title={title} onClose={() => setIsOpen(false)}>
           <QueryState query={query}>
             {({ items }) => (
-              <Column gap="xs" role="radiogroup" aria-label={title}>
-                {nullTitle && (
-                  <Choice
-                    role="radio"
-                    title={nullTitle}
-                    checked={!addressId}
-                    onChange={() => selectAddress(null)}
-                  />
-                )}
-                {items.map((address) => (
-                  <Choice
-                    key={address.id}
-                    role="radio"
-                    title={address.label}
-                    detail={formatAddressLines(address).join(', ')}
-                    checked={address.id === addressId}
-                    onChange={() => selectAddress(address.id)}
-                  />
-                ))}
-              </Column>
+              <RadioGroup
+                label={title}
+                options={[...nullOptions, ...items.map(toAddressOption)]}
+                value={addressId}
+                onChange={selectAddress}
+              />
             )}
           </QueryState>
         </Dialog>

@@ -3,12 +3,12 @@ import { invitationForm } from '@keyway/rules/forms/account';
 import EmailField from '../../components/EmailField';
 import Field from '../../components/Field';
 import FormDialog from '../../components/FormDialog';
+import RadioGroup from '../../components/RadioGroup';
 import { invalidate } from '../../hooks/useApiQuery';
 import useRuledForm from '../../hooks/useRuledForm';
 import { api } from '../../services/api';
 import { showToast } from '../../stores/toast';
-import RadioGroup from './RadioGroup';
-import { ROLE_LABELS } from './roles';
+import { ROLE_OPTIONS } from './roles';
 
 const DEFAULT_VALUES = { name: '', email: '', role: 'buyer' };
 
@@ -34,7 +34,7 @@ export default function InviteDialog({ onClose }) {
       <EmailField form={form} autoComplete="off" hint="They get a link to choose a password." />
       <RadioGroup
         label="Role"
-        options={ROLE_LABELS}
+        options={ROLE_OPTIONS}
         value={roleField.value}
         onChange={roleField.onChange}
       />

@@ -3,13 +3,13 @@ import { useState } from 'react';
 import Button from '../../components/Button';
 import Dialog from '../../components/Dialog';
 import Notice from '../../components/Notice';
+import RadioGroup from '../../components/RadioGroup';
 import Text from '../../components/Text';
 import { invalidate } from '../../hooks/useApiQuery';
 import { api } from '../../services/api';
 import { currentUserId, refreshProfile, signOut } from '../../stores/session';
 import { showToast } from '../../stores/toast';
-import RadioGroup from './RadioGroup';
-import { ROLE_LABELS } from './roles';
+import { ROLE_OPTIONS } from './roles';
 
 async function saveRole(member, role) {
   await api.patch(`/account/members/${member.id}`, { role });
@@ -94,7 +94,7 @@ export default function MemberDialog({ member, onClose }) {
           />
         </Notice>
       )}
-      <RadioGroup label="Role" options={ROLE_LABELS} value={role} onChange={setRole} />
+      <RadioGroup label="Role" options={ROLE_OPTIONS} value={role} onChange={setRole} />
       {errorNotice}
     </Dialog>
   );

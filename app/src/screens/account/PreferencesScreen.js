@@ -1,4 +1,5 @@
 import Card from '../../components/Card';
+import RadioGroup from '../../components/RadioGroup';
 import Screen from '../../components/Screen';
 import Section from '../../components/Section';
 import SwitchRow from '../../components/SwitchRow';
@@ -6,13 +7,20 @@ import useAction from '../../hooks/useAction';
 import { api } from '../../services/api';
 import { refreshProfile, setProfile } from '../../stores/session';
 import DefaultAddressRow from './DefaultAddressRow';
-import RadioGroup from './RadioGroup';
 import useFreshUser from './useFreshUser';
 
-const SCAN_MODE_LABELS = {
-  bin: { title: 'Bin labels', detail: 'Scan your shelves, then send the tally to the cart.' },
-  catalog: { title: 'Catalog part numbers', detail: 'Each scan goes straight into the cart.' },
-};
+const SCAN_MODE_OPTIONS = [
+  {
+    value: 'bin',
+    title: 'Bin labels',
+    detail: 'Scan your shelves, then send the tally to the cart.',
+  },
+  {
+    value: 'catalog',
+    title: 'Catalog part numbers',
+    detail: 'Each scan goes straight into the cart.',
+  },
+];
 
 export default function PreferencesScreen() {
   const user = useFreshUser();
@@ -55,7 +63,7 @@ export default function PreferencesScreen() {
         <Card>
           <RadioGroup
             label="Scanner mode"
-            options={SCAN_MODE_LABELS}
+            options={SCAN_MODE_OPTIONS}
             value={prefs.defaultScanMode}
             onChange={(defaultScanMode) => save.mutate({ defaultScanMode })}
           />

@@ -1,5 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
 import { lineKey } from '@keyway/rules/cart';
 import { plural } from '@keyway/rules/format';
 import Button from '../../components/Button';
@@ -16,6 +14,7 @@ import { LINE_COLUMNS } from '../../constants/columns';
 import useGo from '../../hooks/useGo';
 import useIsDesktop from '../../hooks/useIsDesktop';
 import useOnline from '../../hooks/useOnline';
+import useRefreshQuery from '../../hooks/useRefreshQuery';
 import { refreshCart, useCart } from '../../stores/cart';
 import { removeLines } from '../../stores/cartActions';
 import { confirm } from '../../stores/confirm';
@@ -51,27 +50,23 @@ async function emptyCart(lines) {
 
 export default function CartScreen() {
   const go = useGo();
-  const online = useOnline();
+  const isOnline = useOnline();
   const isDesktop = useIsDesktop();
   const lines = useCart((cart) => cart.lines);
   const totals = useCart((cart) => cart.totals);
-  const loaded = useCart((cart) => cart.loaded);
+  const isLoaded = useCart((cart) => cart.loaded);
   const unsentScanCount = useUnsentScanCount();
-  const refresh = useQuery({
-    queryKey: ['cart'],
-    queryFn: () => refreshCart({ force: true }).then(() => null),
-    subscribed: useIsFocused(),
-  });
+  const refreshQuery = useRefreshQuery(['cart'], () => refreshCart({ force: true }));
 
-  const filled = lines.length > 0;
-  const checkOut = (
+  const hasLines = lines.length > 0;
+  const checkoutButton = (
     <Button title="Check out" size="lg" fill={!isDesktop} onPress={() => go('Checkout')} />
   );
   const summary = (
     <Card title="Summary">
       <Totals totals={totals} />
-      {isDesktop && checkOut}
-      {!online && (
+      {isDesktop && checkoutButton}
+      {!isOnline && (
         <Text variant="small" color="quiet">
           Your changes are saved on this device. You can place the order once you are back online.
         </Text>
@@ -94,7 +89,7 @@ export default function CartScreen() {
     <ListScreen
       title="Cart"
       actions={
-        filled && (
+        hasLines && (
           <Button title="Empty cart" variant="plain" size="sm" onPress={() => emptyCart(lines)} />
         )
       }
@@ -104,15 +99,19 @@ export default function CartScreen() {
       heading={<LinesHeading columns={LINE_COLUMNS} />}
       renderItem={(line) => <CartLine line={line} />}
       empty={
-        loaded ? <EmptyCart /> : <QueryState query={refresh}>{() => <EmptyCart />}</QueryState>
+        isLoaded ? (
+          <EmptyCart />
+        ) : (
+          <QueryState query={refreshQuery}>{() => <EmptyCart />}</QueryState>
+        )
       }
-      onRefresh={refresh.refetch}
-      aside={filled && summary}
+      onRefresh={refreshQuery.refetch}
+      aside={hasLines && summary}
       footer={
-        filled &&
+        hasLines &&
         !isDesktop && (
           <TotalBar label={`Total · ${plural(lines.length, 'item')}`} cents={totals.totalCents}>
-            {checkOut}
+            {checkoutButton}
           </TotalBar>
         )
       }

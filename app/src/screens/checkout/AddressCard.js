@@ -1,11 +1,10 @@
 import { useState } from 'react';
-import { formatAddressLines } from '@keyway/rules/order-format';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
-import Choice from '../../components/Choice';
-import Column from '../../components/Column';
+import RadioGroup from '../../components/RadioGroup';
 import Text from '../../components/Text';
 import AddressDialog from '../account/AddressDialog';
+import { toAddressOption } from '../account/addressOptions';
 import AddOptionButton from './AddOptionButton';
 
 const COLLAPSED_ADDRESS_COUNT = 3;
@@ -17,25 +16,19 @@ export default function AddressCard({ options: { addresses }, form, onChange }) 
     ({ id }, index) => isExpanded || index < COLLAPSED_ADDRESS_COUNT || id === form.addressId,
   );
   // Clearing the delivery option preselects next-day delivery wherever the address allows it.
-  const selectAddress = ({ id }) => onChange({ addressId: id, deliveryOption: null });
+  const selectAddress = (addressId) => onChange({ addressId, deliveryOption: null });
 
   return (
     <Card title="Ship to">
       {addresses.length === 0 ? (
         <Text color="quiet">Your company has no shipping address yet.</Text>
       ) : (
-        <Column gap="xs" role="radiogroup" aria-label="Ship to">
-          {visibleAddresses.map((address) => (
-            <Choice
-              key={address.id}
-              role="radio"
-              title={address.label}
-              detail={formatAddressLines(address).join(', ')}
-              checked={address.id === form.addressId}
-              onChange={() => selectAddress(address)}
-            />
-          ))}
-        </Column>
+        <RadioGroup
+          label="Ship to"
+          options={visibleAddresses.map(toAddressOption)}
+          value={form.addressId}
+          onChange={selectAddress}
+        />
       )}
       {visibleAddresses.length < addresses.length && (
         <Button
@@ -46,7 +39,10 @@ export default function AddressCard({ options: { addresses }, form, onChange }) 
       )}
       <AddOptionButton title="Add an address" onPress={() => setIsDialogOpen(true)} />
       {isDialogOpen && (
-        <AddressDialog onSaved={selectAddress} onClose={() => setIsDialogOpen(false)} />
+        <AddressDialog
+          onSaved={({ id }) => selectAddress(id)}
+          onClose={() => setIsDialogOpen(false)}
+        />
       )}
     </Card>
   );

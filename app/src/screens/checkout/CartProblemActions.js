@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { formatCount } from '@keyway/rules/format';
 import Button from '../../components/Button';
-import useGo from '../../hooks/useGo';
+import SubstituteButton from '../../components/SubstituteButton';
 import { changeCart } from '../../stores/cart';
 import { removeLines, setLineQty } from '../../stores/cartActions';
 import { showError } from '../../stores/toast';
@@ -20,9 +20,8 @@ const ActionButton = (props) => <Button variant="outline" fill {...props} />;
 
 /** The buttons that resolve a line's `problem` by changing the cart. */
 export default function CartProblemActions({ problem: { kind, line, suggestedQty } }) {
-  const go = useGo();
   const [addChangeId] = useState(randomUUID);
-  const { name, replacementSku } = line.product;
+  const { name } = line.product;
 
   if (suggestedQty > 0) {
     const verb = kind === 'stock_short' ? 'Reduce' : 'Change';
@@ -34,15 +33,10 @@ export default function CartProblemActions({ problem: { kind, line, suggestedQty
     );
   }
 
-  function openSubstitute() {
-    if (replacementSku) go('Product', { sku: replacementSku });
-    else go('Search', { q: name });
-  }
-
   return (
     <>
       {kind === 'discontinued' && (
-        <ActionButton title="Find a substitute" onPress={openSubstitute} />
+        <SubstituteButton product={line.product} title="Find a substitute" size="md" fill />
       )}
       {['quote_expired', 'quote_ordered'].includes(kind) && (
         <ActionButton

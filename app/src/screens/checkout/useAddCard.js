@@ -2,7 +2,7 @@ import useAction from '../../hooks/useAction';
 import { api } from '../../services/api';
 import { getCardFormReturnUrl, openCardForm } from '../../services/cardForm';
 import { serverUrl } from '../../services/http';
-import { refreshCart } from '../../stores/cart';
+import { tryRefreshCart } from '../../stores/cart';
 import { flushCheckoutEdits } from '../../stores/checkoutForm';
 
 async function addCard({ selectForCheckout }) {
@@ -11,8 +11,7 @@ async function addCard({ selectForCheckout }) {
   const returnUrl = getCardFormReturnUrl();
   const { path } = await api.post('/payment-methods/form-links', { returnUrl, selectForCheckout });
   await openCardForm(serverUrl(path));
-  // If this refresh fails, the next cart poll fetches the selection.
-  await refreshCart().catch(() => {});
+  await tryRefreshCart();
 }
 
 /** An action whose `mutate({ selectForCheckout })` opens the server's card form. */

@@ -4,7 +4,7 @@ import { apiQuery, invalidate } from '../../hooks/useApiQuery';
 import useGo from '../../hooks/useGo';
 import { api } from '../../services/api';
 import { queryClient } from '../../services/queryClient';
-import { refreshCart } from '../../stores/cart';
+import { tryRefreshCart } from '../../stores/cart';
 import { discardCheckoutEdits, flushCheckoutEdits } from '../../stores/checkoutForm';
 import { PAYMENT_TIMEOUT_MS } from '../orders/paymentState';
 
@@ -23,8 +23,7 @@ async function postSubmission({ path, body, idempotencyKey }) {
 }
 
 function refreshDependentData() {
-  // If this refresh fails, the next cart poll fetches the changes.
-  refreshCart({ force: true }).catch(() => {});
+  tryRefreshCart({ force: true });
   invalidate('/checkout', '/orders', '/approvals', '/home', '/frequent');
 }
 

@@ -32,7 +32,7 @@ function FrequentCard({ item }) {
             {product.name}
           </Text>
           <Price product={product} variant="body" />
-          <StockLevel product={product} wanted={qty} />
+          <StockLevel product={product} requestedQty={qty} />
         </Column>
       </Touchable>
       <AddButton product={product} qty={qty} icon={undefined} title={`Add ${formatCount(qty)}`} />

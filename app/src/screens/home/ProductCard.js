@@ -44,7 +44,7 @@ export default function ProductCard({ product, reason, qty, showsImage, style })
             </Text>
             <PartNumbers product={{ sku: product.sku }} numberOfLines={1} />
             <Price product={product} compact />
-            <StockLevel product={product} wanted={qty} />
+            <StockLevel product={product} requestedQty={qty} />
           </>
         )}
       </Touchable>

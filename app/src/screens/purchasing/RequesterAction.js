@@ -4,18 +4,11 @@ import useAction from '../../hooks/useAction';
 import useGo from '../../hooks/useGo';
 import useOnline from '../../hooks/useOnline';
 import { api } from '../../services/api';
-import { refreshCart } from '../../stores/cart';
+import { postCartUpdate } from '../../stores/cart';
 import { confirm } from '../../stores/confirm';
-import { sendQueue } from '../../stores/queue';
 import { APPROVAL_DEPENDENT_PATHS } from './approvalStatus';
 
-async function restoreToCart(approvalId) {
-  // A queued change to one of these lines must reach the server before they are put back.
-  await sendQueue();
-  await api.post(`/approvals/${approvalId}/restore`);
-  // If this refresh fails, the next cart poll fetches the lines.
-  await refreshCart().catch(() => {});
-}
+const restoreToCart = (approvalId) => postCartUpdate(`/approvals/${approvalId}/restore`);
 
 /** The buyer's action on their own request, in any status but approved. */
 export default function RequesterAction({ approval }) {

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { plural } from '@keyway/rules/format';
 import { MAX_QUICK_ORDER_ROWS } from '@keyway/rules/limits';
+import { calculateCatalogTotal } from '@keyway/rules/lines';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Screen from '../../components/Screen';
@@ -33,10 +34,9 @@ function ValidRowsBar({ rows, results: { totalsBySku }, onAdd }) {
   const totals = [...totalsBySku.values()];
   const rowCount = rows.filter((row) => !isBlankRow(row)).length;
   const validRowCount = totals.reduce((sum, total) => sum + total.rowCount, 0);
-  const totalCents = totals.reduce((sum, { product, qty }) => sum + qty * product.priceCents, 0);
   const label = rowCount > 0 ? `${validRowCount} of ${plural(rowCount, 'row')} valid` : 'Total';
   return (
-    <TotalBar label={label} cents={totalCents}>
+    <TotalBar label={label} cents={calculateCatalogTotal(totals)}>
       <Button
         title="Add valid rows"
         size="lg"

@@ -25,7 +25,7 @@ function MatchedProduct({ total }) {
     // It is left out of the tab order, so that Tab moves from row to row.
     <Touchable {...useProductLink(product)} tabIndex={-1} style={styles.match}>
       <ProductSummary product={product} showPrice>
-        {product.stockQty < qty && <StockLevel product={product} wanted={qty} />}
+        {product.stockQty < qty && <StockLevel product={product} requestedQty={qty} />}
         {note !== '' && (
           <Text variant="small" strong color="brand">
             {note}

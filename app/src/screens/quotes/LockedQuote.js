@@ -11,8 +11,7 @@ import useCurrentTime from '../../hooks/useCurrentTime';
 import useGo from '../../hooks/useGo';
 import useOnline from '../../hooks/useOnline';
 import { api } from '../../services/api';
-import { refreshCart, useCart } from '../../stores/cart';
-import { sendQueue } from '../../stores/queue';
+import { postCartUpdate, useCart } from '../../stores/cart';
 import { showToast } from '../../stores/toast';
 import QuoteLayout from './QuoteLayout';
 import { QUOTE_DEPENDENT_PATHS, cacheQuote, getQuotePath } from './quoteRequests';
@@ -26,11 +25,7 @@ function isQuoteInCart(quote, cartLines) {
 }
 
 async function convertQuote(quoteId) {
-  // A queued removal of this quote's lines must reach the server before they are put back.
-  await sendQueue();
-  const { skippedSkus, ...quote } = await api.post(`${getQuotePath(quoteId)}/convert`);
-  // If this refresh fails, the next cart poll fetches the lines.
-  await refreshCart().catch(() => {});
+  const { skippedSkus, ...quote } = await postCartUpdate(`${getQuotePath(quoteId)}/convert`);
   cacheQuote(quote);
   return skippedSkus;
 }

@@ -1,4 +1,3 @@
-import { keepPreviousData } from '@tanstack/react-query';
 import { formatCount } from '@keyway/rules/format';
 import { QUOTE_STATUSES } from '@keyway/rules/quotes';
 import Button from '../../components/Button';
@@ -12,6 +11,7 @@ import useGo from '../../hooks/useGo';
 import useIsDesktop from '../../hooks/useIsDesktop';
 import useOnline from '../../hooks/useOnline';
 import usePagedQuery from '../../hooks/usePagedQuery';
+import usePlaceholderData from '../../hooks/usePlaceholderData';
 import { api } from '../../services/api';
 import { QUOTE_DEPENDENT_PATHS, cacheQuote } from './quoteRequests';
 import QuoteRow from './QuoteRow';
@@ -48,11 +48,7 @@ export default function QuotesScreen({ navigation, route }) {
   const query = usePagedQuery(
     '/quotes',
     { status },
-    {
-      refetchInterval: QUOTE_POLL_INTERVAL_MS,
-      // Offline, the previous filter's rows would stay under the new filter's chip.
-      placeholderData: isOnline ? keepPreviousData : undefined,
-    },
+    { refetchInterval: QUOTE_POLL_INTERVAL_MS, placeholderData: usePlaceholderData() },
   );
   const createAction = useAction(() => api.post('/quotes', {}), {
     refreshes: QUOTE_DEPENDENT_PATHS,

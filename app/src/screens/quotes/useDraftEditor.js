@@ -6,7 +6,7 @@ import useAction from '../../hooks/useAction';
 import { invalidate } from '../../hooks/useApiQuery';
 import { api } from '../../services/api';
 import { queryClient } from '../../services/queryClient';
-import { showError, showToast } from '../../stores/toast';
+import { showError, showRemovalToast } from '../../stores/toast';
 import {
   QUOTE_DEPENDENT_PATHS,
   cacheQuote,
@@ -73,11 +73,7 @@ export default function useDraftEditor(quote) {
 
   function removeLine(line) {
     const restoreLine = () => addLine(line).catch(showError);
-    const showUndoToast = () =>
-      showToast(`Removed ${line.product.name}.`, {
-        action: { title: 'Undo', onPress: restoreLine },
-      });
-    changeLine('remove', line).then(showUndoToast, showError);
+    changeLine('remove', line).then(() => showRemovalToast(line.product, restoreLine), showError);
   }
 
   // The timer is not cleared on unmount, so leaving the screen still saves the note.

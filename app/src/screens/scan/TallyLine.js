@@ -14,7 +14,7 @@ import {
   roundLineQty,
   setTallyQty,
 } from '../../stores/scanTally';
-import { showToast } from '../../stores/toast';
+import { showRemovalToast } from '../../stores/toast';
 
 function Note({ icon, color, text }) {
   return (
@@ -57,9 +57,7 @@ function TallyLine({ line }) {
 
   function handleRemove() {
     removeTallyLine(product.sku);
-    showToast(`Removed ${product.name}.`, {
-      action: { title: 'Undo', onPress: () => restoreTallyLine(line) },
-    });
+    showRemovalToast(product, () => restoreTallyLine(line));
   }
 
   const controls = (

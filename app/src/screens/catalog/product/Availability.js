@@ -49,7 +49,7 @@ export default function Availability({ product, qty }) {
       <Row top>
         <Icon name="cube-outline" />
         <Column gap="none" fill>
-          <StockLevel product={product} wanted={qty} />
+          <StockLevel product={product} requestedQty={qty} />
           {stockQty > 0 && (
             <Text variant="small" color="quiet">
               {stockQty >= qty

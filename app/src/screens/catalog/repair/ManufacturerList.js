@@ -1,14 +1,11 @@
-import { keepPreviousData } from '@tanstack/react-query';
-import { useState } from 'react';
 import { plural } from '@keyway/rules/format';
 import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
 import FilterField from '../../../components/FilterField';
 import ListScreen from '../../../components/ListScreen';
 import MenuRow from '../../../components/MenuRow';
-import useDebounced from '../../../hooks/useDebounced';
+import useFilteredList from '../../../hooks/useFilteredList';
 import useGo from '../../../hooks/useGo';
-import usePagedQuery from '../../../hooks/usePagedQuery';
 import ModelChips from './ModelChips';
 
 function NoManufacturers({ q }) {
@@ -37,13 +34,7 @@ function NoManufacturers({ q }) {
 
 export default function ManufacturerList() {
   const go = useGo();
-  const [text, setText] = useState('');
-  const q = useDebounced(text.trim());
-  const query = usePagedQuery(
-    '/repair-parts/manufacturers',
-    { q },
-    { placeholderData: keepPreviousData },
-  );
+  const { query, q, fieldProps } = useFilteredList('/repair-parts/manufacturers');
   const openModel = ({ manufacturer, model }) => go('RepairParts', { manufacturer, q: model });
 
   return (
@@ -55,7 +46,7 @@ export default function ManufacturerList() {
       keyOf={({ name }) => name}
       top={
         <>
-          <FilterField label="Manufacturer or model" value={text} onChangeText={setText} />
+          <FilterField label="Manufacturer or model" {...fieldProps} />
           {q !== '' && <ModelChips q={q} onSelect={openModel} />}
         </>
       }

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import Button from '../../../components/Button';
 import Chip from '../../../components/Chip';
-import Choice from '../../../components/Choice';
-import Column from '../../../components/Column';
 import Dialog from '../../../components/Dialog';
+import RadioGroup from '../../../components/RadioGroup';
 import Row from '../../../components/Row';
 import useIsDesktop from '../../../hooks/useIsDesktop';
 import useFilters, { SORT_OPTIONS } from './useFilters';
@@ -45,17 +44,12 @@ export default function SortControl() {
       />
       {isSheetOpen && (
         <Dialog title="Sort by" onClose={() => setIsSheetOpen(false)}>
-          <Column gap="none" role="radiogroup">
-            {SORT_OPTIONS.map(({ value, title }) => (
-              <Choice
-                key={title}
-                role="radio"
-                title={title}
-                checked={value === filters.sort}
-                onChange={() => selectSort(value)}
-              />
-            ))}
-          </Column>
+          <RadioGroup
+            label="Sort by"
+            options={SORT_OPTIONS}
+            value={filters.sort}
+            onChange={selectSort}
+          />
         </Dialog>
       )}
     </>

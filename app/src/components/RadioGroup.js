@@ -1,18 +1,17 @@
-import Choice from '../../components/Choice';
-import Column from '../../components/Column';
+import Choice from './Choice';
+import Column from './Column';
 
-/** `options` maps each value to its `{ title, detail }`. */
+/** Each of `options` has a `value`, and the props of its Choice, such as `title` and `detail`. */
 export default function RadioGroup({ label, options, value, onChange }) {
   return (
     <Column gap="xs" role="radiogroup" aria-label={label}>
-      {Object.entries(options).map(([optionValue, { title, detail }]) => (
+      {options.map(({ value: optionValue, ...choiceProps }) => (
         <Choice
-          key={optionValue}
+          key={String(optionValue)}
           role="radio"
-          title={title}
-          detail={detail}
           checked={optionValue === value}
           onChange={() => onChange(optionValue)}
+          {...choiceProps}
         />
       ))}
     </Column>
