@@ -9,7 +9,7 @@ const { getButton, getVisibleText } = require('../e2e/support/fixtures');
 const { submitForm } = require('../e2e/support/sign-in');
 const { ROOT } = require('../server/config/settings');
 const { startKeyway } = require('../server/test/support/keyway');
-const { exitWith } = require('../server/utils/exit');
+const { exitWithError } = require('../server/utils/exit');
 const { seedDemoData } = require('./seed');
 const { DEMO_LOGINS, DEMO_PASSWORD } = require('./seed/logins');
 
@@ -89,4 +89,4 @@ async function createScreenshots() {
   }
 }
 
-createScreenshots().catch(exitWith);
+createScreenshots().catch(exitWithError);

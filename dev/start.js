@@ -4,14 +4,14 @@ const { randomBytes } = require('node:crypto');
 const fs = require('node:fs');
 const path = require('node:path');
 const { openDatabase } = require('../server/config/database');
-const { migrate } = require('../server/config/migrate');
+const { applyMigrations } = require('../server/config/migrate');
 const {
   LOCAL_DATABASE_URL,
   ROOT,
   loadEnvironment,
   readCommandSettings,
 } = require('../server/config/settings');
-const { exitWith } = require('../server/utils/exit');
+const { exitWithError } = require('../server/utils/exit');
 const { startCardGateway } = require('./card-gateway');
 const { createDatabaseIfMissing } = require('./database');
 const { precompileWebBundle, startExpo, waitForResponse } = require('./expo');
@@ -27,7 +27,7 @@ async function prepareDatabase(env) {
   await createDatabaseIfMissing(settings.databaseUrl);
   const db = openDatabase(settings);
   try {
-    await migrate({ db, log: console });
+    await applyMigrations({ db, log: console });
     await seedDemoData({ db, settings, log: console });
     return Boolean(
       await db.one('SELECT id FROM users WHERE email = $1', [DEMO_LOGINS.admin.email]),
@@ -112,4 +112,4 @@ async function startDevelopment() {
   });
 }
 
-startDevelopment().catch(exitWith);
+startDevelopment().catch(exitWithError);

@@ -53,7 +53,7 @@ test('the Password screen changes the password @desktop', async ({ page, keyway 
   await postLogin(keyway, { email, password: 'a new password' }).expect(200);
 });
 
-test('a signed-out support message is answered with a reference @phone', async ({ page }) => {
+test('a signed-out support message returns a reference @phone', async ({ page }) => {
   await page.goto('/');
   await getButton(page, 'Contact support').click();
   await submitForm(

@@ -18,7 +18,7 @@ function isShortLineReduction(line, { op, qty }) {
   return stockQty < line.qty && roundToPack(qty, packQty).qty <= line.qty;
 }
 
-function refusalOf(lines, change, product) {
+function findRefusal(lines, change, product) {
   const line = lines.get(lineKey(change));
   if (!isQty(change.qty)) return refused('invalid_quantity', QTY_MESSAGE);
   if (!product) return refused('not_found', 'This part is not in the catalog.');
@@ -33,7 +33,7 @@ function refusalOf(lines, change, product) {
 }
 
 function putQuantity(lines, change, product) {
-  const refusal = refusalOf(lines, change, product);
+  const refusal = findRefusal(lines, change, product);
   if (refusal) return refusal;
 
   const line = lines.get(lineKey(change)) ?? {

@@ -4,8 +4,8 @@ const compression = require('compression');
 const express = require('express');
 const { MAX_JSON_BYTES } = require('@keyway/rules/limits');
 const { requireUser } = require('./middleware/auth');
-const { answerErrors, unknownRoute } = require('./middleware/errors');
-const { requestLog } = require('./middleware/request-log');
+const { createErrorHandler, unknownRoute } = require('./middleware/errors');
+const { createRequestLogger } = require('./middleware/request-log');
 const { listedOrigins, securityHeaders } = require('./middleware/security');
 const { productPictures, createWebAppRouter } = require('./middleware/static-files');
 const { loadModules } = require('./utils/load-modules');
@@ -23,15 +23,15 @@ function neverCache(req, res, next) {
 }
 
 /**
- * Builds the Express app from the dependencies that it is handed. Each routes/<name>.js exports
- * `(dependencies) => router` and answers under /api/<name>, to signed-in users only unless it sets `isPublic`.
+ * Builds the Express app. Each routes/<name>.js exports `(dependencies) => router`, which is mounted
+ * at /api/<name> and requires authentication unless the module sets `isPublic`.
  */
 function createApp(dependencies) {
   const { settings, log } = dependencies;
   const app = express();
   app.set('trust proxy', settings.trustProxy);
   app.set('etag', false);
-  app.use(requestLog(log), securityHeaders(settings));
+  app.use(createRequestLogger(log), securityHeaders(settings));
 
   app.use(
     '/api',
@@ -40,14 +40,18 @@ function createApp(dependencies) {
     compression(API_COMPRESSION),
     express.json({ limit: MAX_JSON_BYTES }),
   );
-  const signedIn = requireUser(dependencies);
-  for (const [name, routes] of loadModules(path.join(__dirname, 'routes'))) {
-    app.use(`/api/${name}`, routes.isPublic ? [] : signedIn, routes(dependencies));
+  const authenticateUser = requireUser(dependencies);
+  for (const [name, createRouter] of loadModules(path.join(__dirname, 'routes'))) {
+    app.use(
+      `/api/${name}`,
+      createRouter.isPublic ? [] : authenticateUser,
+      createRouter(dependencies),
+    );
   }
 
   app.use('/media/products', productPictures(settings));
   app.use(['/api', '/media'], unknownRoute);
-  app.use(createWebAppRouter(), unknownRoute, answerErrors(log));
+  app.use(createWebAppRouter(), unknownRoute, createErrorHandler(log));
   return app;
 }
 

@@ -18,7 +18,7 @@ async function closeHttpServer(server) {
 }
 
 /** Listens and runs jobs. `stop()` waits for active requests and jobs, then closes `dependencies`. */
-async function serve(dependencies) {
+async function startServing(dependencies) {
   const { port, host } = dependencies.settings;
   const app = createApp(dependencies);
   const server = http.createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
@@ -34,4 +34,4 @@ async function serve(dependencies) {
   return { server, port: server.address().port, stop };
 }
 
-module.exports = { serve };
+module.exports = { startServing };

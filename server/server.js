@@ -1,8 +1,8 @@
 const { createDependencies } = require('./config/dependencies');
 const { readSettings } = require('./config/settings');
-const { serve } = require('./serve');
+const { startServing } = require('./serve');
 const { isDatabaseUnavailable } = require('./utils/database-errors');
-const { exitWith } = require('./utils/exit');
+const { exitWithError } = require('./utils/exit');
 
 /**
  * graphile-worker does not await the query that stores a job's result, so a lost connection rejects
@@ -24,7 +24,7 @@ function waitForShutdownSignal() {
 async function runServer() {
   process.on('unhandledRejection', handleUnhandledRejection);
   const settings = readSettings();
-  const { port, stop } = await serve(await createDependencies(settings));
+  const { port, stop } = await startServing(await createDependencies(settings));
   const shutdownSignal = waitForShutdownSignal();
   console.info(`Keyway is listening on ${settings.host}:${port}`);
 
@@ -34,4 +34,4 @@ async function runServer() {
   process.exit(0);
 }
 
-runServer().catch(exitWith);
+runServer().catch(exitWithError);

@@ -7,7 +7,7 @@ const { createJobLogger } = require('./jobs');
 const MIGRATIONS_DIRECTORY = path.join(__dirname, '../migrations');
 
 /** Applies the pending migrations (or the next `count`), one runner at a time. Returns their names. */
-async function migrate({ db, log }, { count } = {}) {
+async function applyMigrations({ db, log }, { count } = {}) {
   const { runner } = await import('node-pg-migrate');
   const client = await db.untimedPool.connect();
   try {
@@ -52,4 +52,4 @@ async function assertSchemaIsCurrent(db) {
   );
 }
 
-module.exports = { migrate, assertSchemaIsCurrent };
+module.exports = { applyMigrations, assertSchemaIsCurrent };

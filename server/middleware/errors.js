@@ -26,7 +26,7 @@ function reportServerError(log, requestId, error) {
   return new AppError(500, 'server_error', 'Something went wrong on our side. Try again.');
 }
 
-const answerErrors = (log) => (error, req, res, next) => {
+const createErrorHandler = (log) => (error, req, res, next) => {
   if (res.headersSent) return next(error);
   const { status, code, message, details } =
     toAppError(error) ?? reportServerError(log, req.id, error);
@@ -34,4 +34,4 @@ const answerErrors = (log) => (error, req, res, next) => {
   return res.status(status).json({ success: false, code, message, ...details });
 };
 
-module.exports = { unknownRoute, answerErrors };
+module.exports = { unknownRoute, createErrorHandler };

@@ -16,8 +16,8 @@ function formatLogLine(tokens, req, res) {
   return [req.id, req.method, requestPath, status, duration, req.user?.id ?? '-'].join(' ');
 }
 
-/** Gives each request an id and logs it, except for polls that found nothing new. */
-const requestLog = (log) => [
+/** Returns middleware that sets `req.id` and logs each request, except for 304 responses. */
+const createRequestLogger = (log) => [
   assignId,
   morgan(formatLogLine, {
     skip: (req, res) => res.statusCode === 304,
@@ -25,4 +25,4 @@ const requestLog = (log) => [
   }),
 ];
 
-module.exports = { requestLog };
+module.exports = { createRequestLogger };

@@ -3,7 +3,7 @@ const path = require('node:path');
 const { program } = require('commander');
 const { openDatabase } = require('../config/database');
 const { readCommandSettings } = require('../config/settings');
-const { exitWith } = require('../utils/exit');
+const { exitWithError } = require('../utils/exit');
 const { loadModules } = require('../utils/load-modules');
 
 /** Wraps a command's action, handing it `{ settings, db, log }` ahead of commander's arguments. */
@@ -25,4 +25,4 @@ if (process.env.npm_lifecycle_event === 'admin') process.chdir(process.env.INIT_
 program.name('npm run admin --').description("Keyway's operator commands");
 for (const [, register] of loadModules(path.join(__dirname, 'commands')))
   register(program, withDependencies);
-program.parseAsync().catch(exitWith);
+program.parseAsync().catch(exitWithError);

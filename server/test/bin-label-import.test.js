@@ -2,7 +2,8 @@ const assert = require('node:assert/strict');
 const fs = require('node:fs/promises');
 const path = require('node:path');
 const { test } = require('node:test');
-const { addBinLabel, getData, uploadCsv } = require('./support/crib');
+const { addBinLabel, uploadCsv } = require('./support/crib');
+const { getData } = require('./support/get-data');
 const { useKeyway } = require('./support/use-keyway');
 
 const keyway = useKeyway();

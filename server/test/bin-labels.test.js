@@ -1,6 +1,7 @@
 const assert = require('node:assert/strict');
 const { test } = require('node:test');
-const { addBinLabel, getData, uploadCsv } = require('./support/crib');
+const { addBinLabel, uploadCsv } = require('./support/crib');
+const { getData } = require('./support/get-data');
 const { useKeyway } = require('./support/use-keyway');
 
 const keyway = useKeyway();

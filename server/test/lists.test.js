@@ -113,14 +113,14 @@ describe('permissions', () => {
       return { caller, list: await addList(keyway, owner, { shared }) };
     }
 
-    test(`${subject}: reads answer ${readStatus}`, async () => {
+    test(`${subject}: reads return ${readStatus}`, async () => {
       const { caller, list } = await createFixture();
       await caller.get(`/lists/${list.id}`).expect(readStatus);
       const { items } = (await caller.get('/lists')).body.data;
       assert.equal(items.length, readStatus === 200 ? 1 : 0);
     });
 
-    test(`${subject}: writes answer ${writeStatus}`, async () => {
+    test(`${subject}: writes return ${writeStatus}`, async () => {
       const { caller, list } = await createFixture();
       await caller.patch(`/lists/${list.id}`, { name: 'Renamed' }).expect(writeStatus);
       await caller.delete(`/lists/${list.id}`).expect(writeStatus);

@@ -3,13 +3,14 @@ const fs = require('node:fs');
 const path = require('node:path');
 const { after, before, describe, test } = require('node:test');
 const { openDatabase } = require('../config/database');
-const { assertSchemaIsCurrent, migrate } = require('../config/migrate');
+const { assertSchemaIsCurrent, applyMigrations } = require('../config/migrate');
 const { signAccessToken } = require('../services/access-tokens');
 const { createDatabase } = require('./support/database');
+const { getData } = require('./support/get-data');
 const { runAdmin, startKeyway } = require('./support/keyway');
 const { listOrders } = require('./support/orders');
 const { createApiClient } = require('./support/records');
-const { getData, getSkus } = require('./support/search');
+const { getSkus } = require('./support/search');
 
 const MIGRATION_FILE_NAMES = fs.readdirSync(path.join(__dirname, '../migrations'));
 
@@ -32,7 +33,7 @@ test('two concurrent migrate commands apply each migration once', async (context
 test('the startup check names the first pending migration', async (context) => {
   const { db, destroy } = await openEmptyDatabase();
   context.after(destroy);
-  await migrate({ db, log: console }, { count: 1 });
+  await applyMigrations({ db, log: console }, { count: 1 });
   await assert.rejects(assertSchemaIsCurrent(db), /Migration 0002_catalog is not applied/);
 });
 
@@ -60,7 +61,7 @@ describe('upgrading a populated database from the first migration to the last', 
   before(async () => {
     database = await openEmptyDatabase();
     for (const fileName of MIGRATION_FILE_NAMES) {
-      await migrate({ db: database.db, log: console }, { count: 1 });
+      await applyMigrations({ db: database.db, log: console }, { count: 1 });
       await loadFixture(database.db, fileName);
     }
     keyway = await startKeyway({ DATABASE_URL: database.url });

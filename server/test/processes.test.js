@@ -7,6 +7,7 @@ const { queueMail } = require('../services/mail');
 const { addUserWithPassword, generateEmail } = require('./support/accounts');
 const { importProducts } = require('./support/catalog');
 const { startCluster } = require('./support/cluster');
+const { getData } = require('./support/get-data');
 const { findJob } = require('./support/jobs');
 const { fillCart, postOrder } = require('./support/orders');
 const {
@@ -16,7 +17,7 @@ const {
   searchByPhoto,
 } = require('./support/photos');
 const { createApiClient } = require('./support/records');
-const { getData, searchSkus } = require('./support/search');
+const { searchSkus } = require('./support/search');
 const { spawnServer } = require('./support/server-process');
 const { waitUntil } = require('./support/wait-until');
 

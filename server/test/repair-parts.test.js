@@ -1,7 +1,8 @@
 const assert = require('node:assert/strict');
 const { describe, test } = require('node:test');
 const { findPartsForModels } = require('../services/search/repair-parts');
-const { getData, getSkus, readAllPages, useCatalogBuyer } = require('./support/search');
+const { getData } = require('./support/get-data');
+const { getSkus, readAllPages, useCatalogBuyer } = require('./support/search');
 const { useKeyway } = require('./support/use-keyway');
 
 const keyway = useKeyway();

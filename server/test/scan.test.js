@@ -3,7 +3,8 @@ const { test } = require('node:test');
 const { decodeLabel } = require('@keyway/rules/label-snapshot');
 const { deliverOrder, shipOrder } = require('../services/orders/status');
 const { importProducts } = require('./support/catalog');
-const { addBinLabel, getData } = require('./support/crib');
+const { addBinLabel } = require('./support/crib');
+const { getData } = require('./support/get-data');
 const { placeOrder } = require('./support/orders');
 const { useKeyway } = require('./support/use-keyway');
 

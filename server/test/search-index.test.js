@@ -4,8 +4,9 @@ const { createSearchIndex } = require('../services/search/search-index');
 const { searchProducts } = require('../services/search/search-products');
 const { SEGMENT_SIZE } = require('../services/search/storage/format');
 const { importProducts } = require('./support/catalog');
+const { getData } = require('./support/get-data');
 const { placeOrder } = require('./support/orders');
-const { getData, getSkus, readAllPages, searchSkus, useCatalogBuyer } = require('./support/search');
+const { getSkus, readAllPages, searchSkus, useCatalogBuyer } = require('./support/search');
 const { useKeyway } = require('./support/use-keyway');
 const { waitUntil } = require('./support/wait-until');
 

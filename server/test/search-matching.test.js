@@ -1,6 +1,7 @@
 const assert = require('node:assert/strict');
 const { describe, test } = require('node:test');
-const { getData, getSkus, searchSkus, useCatalogBuyer } = require('./support/search');
+const { getData } = require('./support/get-data');
+const { getSkus, searchSkus, useCatalogBuyer } = require('./support/search');
 const { useKeyway } = require('./support/use-keyway');
 
 const keyway = useKeyway();

@@ -18,10 +18,10 @@ function describeError(error) {
   return error.stack;
 }
 
-/** Ends a command with one line on what went wrong and what to do. */
-function exitWith(error) {
+/** Prints a description of `error` to stderr and exits with code 1. */
+function exitWithError(error) {
   console.error(describeError(error));
   process.exit(1);
 }
 
-module.exports = { exitWith };
+module.exports = { exitWithError };

@@ -5,7 +5,7 @@ import { Colors, Radius } from '../constants/theme';
 import { serverUrl } from '../services/http';
 import Mark from './Mark';
 
-/** A square catalog picture of a fixed size, so that nothing moves when it arrives. */
+/** A square catalog image. Its `size` is fixed, so the layout does not shift when it loads. */
 export default function Picture({ url, placeholderUrl, size, alt = '', style }) {
   const [failedUrl, setFailedUrl] = useState(null);
   const hasImage = Boolean(url) && url !== failedUrl;

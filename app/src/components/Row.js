@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Space } from '../constants/theme';
 
-/** Children side by side. `gap` is a key of Space; `spread` pushes them apart; `fill` takes the room left. */
+/** A horizontal flex container. `gap` is a key of Space, `spread` is space-between, `fill` is flex 1. */
 export default function Row({ gap = 'sm', wrap, spread, top, fill, style, ...props }) {
   return (
     <View

@@ -17,7 +17,7 @@ import SyncBanner from './SyncBanner';
  * What every screen has: its title (the browser tab's too), header, offline banner and `footer` bar,
  * clear of the keyboard and the safe area. `header` replaces the title; `false` hides the header.
  * `overlay` is rendered over the content area.
- * Screen and ListScreen add scrolling; use this one alone for content that fills the room, like a camera.
+ * Screen and ListScreen add scrolling; use it directly for content that does not scroll, such as a camera.
  */
 export default function ScreenFrame({
   title,
@@ -64,7 +64,7 @@ export default function ScreenFrame({
       ref={main}
       onLayout={measureFrameTop}
       role="main"
-      style={[styles.frame, safeArea, !focused && styles.away]}
+      style={[styles.frame, safeArea, !focused && styles.unfocused]}
     >
       <KeyboardAvoidingView
         behavior="padding"
@@ -108,7 +108,7 @@ export default function ScreenFrame({
 const styles = StyleSheet.create({
   frame: { flex: 1, backgroundColor: Colors.ground },
   // A browser would let the Tab key reach the screens of the other tabs.
-  away: Platform.select({ web: { display: 'none' }, default: {} }),
+  unfocused: Platform.select({ web: { display: 'none' }, default: {} }),
   fill: { flex: 1 },
   header: { zIndex: 1 },
   onPhone: { backgroundColor: Colors.card, borderBottomWidth: 1, borderColor: Colors.border },

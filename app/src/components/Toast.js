@@ -12,7 +12,7 @@ import Touchable from './Touchable';
 const BRIEF_MS = 3500;
 const LONG_MS = 7000;
 
-/** Shows what `showToast()` said. Touches pass through it, except on its action. */
+/** Renders the toast of `showToast()`. Touches pass through it, except on its action. */
 export default function Toast() {
   const { toast, clearance } = useToast();
   const keyboardHeight = useKeyboardHeight();
@@ -26,13 +26,16 @@ export default function Toast() {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  function act() {
+  function handleActionPress() {
     hideToast();
     toast.action.onPress();
   }
 
   return (
-    <View role="status" style={[styles.place, { bottom: keyboardHeight + clearance + Space.md }]}>
+    <View
+      role="status"
+      style={[styles.container, { bottom: keyboardHeight + clearance + Space.md }]}
+    >
       {toast && (
         <Row style={[styles.toast, toast.tone === 'error' && styles.error]}>
           <Row fill style={styles.message}>
@@ -43,7 +46,7 @@ export default function Toast() {
             <Text color="onDark">{toast.message}</Text>
           </Row>
           {toast.action && (
-            <Touchable onPress={act} style={styles.action} hoverStyle={null}>
+            <Touchable onPress={handleActionPress} style={styles.action} hoverStyle={null}>
               <Text strong color="accentOnDark">
                 {toast.action.title}
               </Text>
@@ -56,7 +59,7 @@ export default function Toast() {
 }
 
 const styles = StyleSheet.create({
-  place: {
+  container: {
     position: 'absolute',
     left: Space.md,
     right: Space.md,

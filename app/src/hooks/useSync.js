@@ -1,6 +1,6 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { refreshCart } from '../stores/cart';
+import { tryRefreshCart } from '../stores/cart';
 import { openQueue, sendQueue, stopRetrying, useQueue } from '../stores/queue';
 import { refreshProfile } from '../stores/session';
 import { runSyncTasks } from '../stores/syncTasks';
@@ -11,32 +11,31 @@ const POLL_MS = 3000;
 
 const isActive = () => focusManager.isFocused() && onlineManager.isOnline();
 
-function keepInSync() {
-  let polling = false;
-  async function poll() {
-    if (polling || !isActive()) return;
-    polling = true;
+function startSync() {
+  let isPolling = false;
+  async function pollCart() {
+    if (isPolling || !isActive()) return;
+    isPolling = true;
     // A browser tab that was closed may have left changes behind.
     if (useQueue.getState().failures === 0) await sendQueue();
-    // A failed poll needs no word: the next one follows.
-    await refreshCart().catch(() => {});
-    polling = false;
+    await tryRefreshCart();
+    isPolling = false;
   }
-  function catchUp() {
+  function syncAll() {
     if (!isActive()) return;
-    sendQueue().then(() => Promise.all([poll(), runSyncTasks()]));
+    sendQueue().then(() => Promise.all([pollCart(), runSyncTasks()]));
     refreshProfile().catch(() => {});
   }
 
-  catchUp();
-  const timer = setInterval(poll, POLL_MS);
-  const stops = [
-    focusManager.subscribe(catchUp),
-    onlineManager.subscribe(catchUp),
+  syncAll();
+  const timer = setInterval(pollCart, POLL_MS);
+  const stopFunctions = [
+    focusManager.subscribe(syncAll),
+    onlineManager.subscribe(syncAll),
     stopRetrying,
     () => clearInterval(timer),
   ];
-  return () => stops.forEach((stop) => stop());
+  return () => stopFunctions.forEach((stop) => stop());
 }
 
 /** Loads the stored data of `userId` and keeps it in sync. Returns whether it has loaded. */
@@ -49,7 +48,7 @@ export default function useSync(userId) {
       (error) => setLoadState({ isLoaded: false, loadError: error }),
     );
   }, [userId]);
-  useEffect(() => (isLoaded ? keepInSync() : undefined), [isLoaded]);
+  useEffect(() => (isLoaded ? startSync() : undefined), [isLoaded]);
   // The CrashBoundary offers a retry.
   if (loadError) throw loadError;
   return isLoaded;

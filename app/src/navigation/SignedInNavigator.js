@@ -46,7 +46,7 @@ function TabStack({ route }) {
   );
 }
 
-const tabOptions = ({ name, icon }, count) => ({
+const getTabOptions = ({ name, icon }, count) => ({
   tabBarLabel: name,
   // The Cart tab must reopen on the cart, not on the confirmation of an earlier order.
   popToTopOnBlur: name === 'Cart',
@@ -94,7 +94,7 @@ function TabNavigator() {
           key={tab.name}
           name={stackOf(tab.name)}
           component={TabStack}
-          options={tabOptions(tab, tab.name === 'Cart' ? cartCount : 0)}
+          options={getTabOptions(tab, tab.name === 'Cart' ? cartCount : 0)}
         />
       ))}
     </Tabs.Navigator>

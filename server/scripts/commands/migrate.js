@@ -4,8 +4,8 @@ module.exports = (program, withDependencies) => {
     .description('bring the database schema up to date')
     .action(
       withDependencies(async (dependencies) => {
-        const { migrate } = require('../../config/migrate');
-        const applied = await migrate(dependencies);
+        const { applyMigrations } = require('../../config/migrate');
+        const applied = await applyMigrations(dependencies);
         for (const name of applied) console.log(`Applied ${name}`);
         console.log('The schema is up to date.');
       }),

@@ -10,8 +10,4 @@ function uploadCsv(user, path, lines) {
   return user.post(path).attach('file', Buffer.from(lines.join('\r\n')), 'import.csv');
 }
 
-async function getData(user, path) {
-  return (await user.get(path).expect(200)).body.data;
-}
-
-module.exports = { addBinLabel, uploadCsv, getData };
+module.exports = { addBinLabel, uploadCsv };

@@ -5,7 +5,7 @@ const net = require('node:net');
 const os = require('node:os');
 const path = require('node:path');
 const { openDatabase } = require('../../config/database');
-const { migrate } = require('../../config/migrate');
+const { applyMigrations } = require('../../config/migrate');
 const { createDatabase } = require('./database');
 const { startInbox } = require('./inbox');
 
@@ -28,7 +28,7 @@ async function createEnvironment(overrides) {
     fs.mkdtemp(path.join(os.tmpdir(), 'keyway-')),
   ]);
   const migrationDb = openDatabase({ databaseUrl: database.url });
-  await migrate({ db: migrationDb, log: console }).finally(migrationDb.close);
+  await applyMigrations({ db: migrationDb, log: console }).finally(migrationDb.close);
 
   const port = await findFreePort();
   const env = {

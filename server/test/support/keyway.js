@@ -2,7 +2,7 @@ const { execFile } = require('node:child_process');
 const path = require('node:path');
 const { createDependencies } = require('../../config/dependencies');
 const { ROOT, readSettings } = require('../../config/settings');
-const { serve } = require('../../serve');
+const { startServing } = require('../../serve');
 const { createEnvironment, findFreePort } = require('./environment');
 const { createApiClient, createRecordFactories } = require('./records');
 
@@ -32,7 +32,7 @@ async function startKeyway(overrides = {}) {
     },
   };
   const dependencies = await createDependencies(readSettings(env), log);
-  const server = await serve(dependencies);
+  const server = await startServing(dependencies);
 
   async function stop() {
     await server.stop();

@@ -1,15 +1,10 @@
 const { before } = require('node:test');
 const { publishSearchIndex } = require('../../services/search/update-index');
 const { importProducts } = require('./catalog');
+const { getData } = require('./get-data');
 
 /** Makes the products that `keyway.addProduct` wrote searchable. */
 const indexProducts = (keyway) => publishSearchIndex(keyway.db);
-
-/** Returns the `data` of a successful GET of `path` with the query string `parameters`. */
-async function getData(user, path, parameters = {}) {
-  const response = await user.get(path).query(parameters).expect(200);
-  return response.body.data;
-}
 
 const getSkus = (items) => items.map((item) => item.sku);
 
@@ -41,4 +36,4 @@ function useCatalogBuyer(keyway, rows) {
   return buyer;
 }
 
-module.exports = { getData, getSkus, indexProducts, readAllPages, searchSkus, useCatalogBuyer };
+module.exports = { getSkus, indexProducts, readAllPages, searchSkus, useCatalogBuyer };

@@ -1,5 +1,5 @@
 const { drawPart } = require('../photos');
-const { getData } = require('../search');
+const { getData } = require('../get-data');
 const { SKU } = require('./fixtures');
 
 const REPAIR_PART_QUERY = { manufacturer: 'Acme', q: 'PX-40', cursor: '' };
