@@ -50,4 +50,4 @@ export default function SupportContact({ children }) {
   );
 }
 
-const styles = StyleSheet.create({ hidden: { display: 'none' } });
+const styles = StyleSheet.create({ hidden: { opacity: 0 } });
