@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Colors, Radius, Space } from '../constants/theme';
 import useScrollLayout from '../hooks/useScrollLayout';
@@ -8,6 +9,16 @@ import ScreenFrame from './ScreenFrame';
 import SidePanels from './SidePanels';
 
 const NONE = [];
+
+/** Memoized, because the list renders its mounted rows again whenever scrolling adds one. */
+const ListRow = memo(function ListRow({ item, index, isLast, heading, renderItem }) {
+  return (
+    <View style={[styles.row, index === 0 && styles.first, isLast && styles.last]}>
+      {heading}
+      {renderItem(item, index)}
+    </View>
+  );
+});
 
 /**
  * A page whose content is one virtualised list, drawn as a card of rows. It takes Screen's props too.
@@ -47,16 +58,13 @@ export default function ListScreen({
           data={items}
           keyExtractor={keyOf}
           renderItem={({ item, index }) => (
-            <View
-              style={[
-                styles.row,
-                index === 0 && styles.first,
-                index === items.length - 1 && styles.last,
-              ]}
-            >
-              {index === 0 && heading}
-              {renderItem(item, index)}
-            </View>
+            <ListRow
+              item={item}
+              index={index}
+              isLast={index === items.length - 1}
+              heading={index === 0 && heading}
+              renderItem={renderItem}
+            />
           )}
           ListHeaderComponent={top ? <Column style={styles.top}>{top}</Column> : null}
           ListHeaderComponentStyle={styles.above}

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
+import { replaceEqualDeep, useQuery } from '@tanstack/react-query';
 import { api } from '../services/api';
 import { queryClient } from '../services/queryClient';
 import { currentUserId } from '../stores/session';
@@ -16,7 +16,9 @@ export default function createCachedQuery(storeName, path) {
 
   async function fetchAndCache() {
     const userId = currentUserId();
-    const data = await api.get(path);
+    const response = await api.get(path);
+    // Unchanged parts keep their identity, so that what the cache rendered does not render again.
+    const data = replaceEqualDeep(useCache.getState().data, response);
     // A failed write only leaves the previous response in the cache.
     if (userId === currentUserId()) useCache.setState({ data }).catch(() => {});
     return data;

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { plural } from '@keyway/rules/format';
 import useGo from '../../hooks/useGo';
 import useIsDesktop from '../../hooks/useIsDesktop';
@@ -18,10 +19,9 @@ const toReorderItem = (item) => ({
   reason: `Usually every ${plural(item.usualIntervalDays, 'day')}`,
 });
 
-/** The content of `home`, the response of GET /home. A section with no items renders nothing. */
-export default function HomeSections({ home, isStale }) {
+/** Memoized, because Home renders again each time that it gains or loses focus, and for each poll. */
+const ProductSections = memo(function ProductSections({ home }) {
   const go = useGo();
-  const isDesktop = useIsDesktop();
   const seeAllDealsAction = {
     title: 'See all',
     label: 'See all deals',
@@ -29,11 +29,6 @@ export default function HomeSections({ home, isStale }) {
   };
   return (
     <>
-      <ApprovalsCard count={home.pendingApprovalCount} />
-      <Grid columnCount={isDesktop ? 2 : 1} gap={isDesktop ? 'md' : 'sm'}>
-        <DeliveryBanner delivery={home.delivery} isStale={isStale} />
-        <StatusCard quoteCounts={home.quoteCounts} latestOrder={home.latestOrder} />
-      </Grid>
       <ProductStrip title="Due for reorder" items={home.dueForReorder.map(toReorderItem)} />
       <ProductStrip
         title="Featured deals"
@@ -47,6 +42,21 @@ export default function HomeSections({ home, isStale }) {
         title={home.featured.length > 0 ? 'More from the catalog' : 'Featured products'}
         items={home.catalogSample.map(toStripItem)}
       />
+    </>
+  );
+});
+
+/** The content of `home`, the response of GET /home. A section with no items renders nothing. */
+export default function HomeSections({ home, isStale }) {
+  const isDesktop = useIsDesktop();
+  return (
+    <>
+      <ApprovalsCard count={home.pendingApprovalCount} />
+      <Grid columnCount={isDesktop ? 2 : 1} gap={isDesktop ? 'md' : 'sm'}>
+        <DeliveryBanner delivery={home.delivery} isStale={isStale} />
+        <StatusCard quoteCounts={home.quoteCounts} latestOrder={home.latestOrder} />
+      </Grid>
+      <ProductSections home={home} />
     </>
   );
 }
