@@ -4,7 +4,12 @@ const path = require('node:path');
 const { beforeEach, describe, test } = require('node:test');
 const sharp = require('sharp');
 const { queueImageIndexing } = require('../services/vision/image-indexer');
-const { drawPart, importProductsWithImages, searchByPhoto, waitForImageIndex } = require('./support/photos');
+const {
+  drawPart,
+  importProductsWithImages,
+  searchByPhoto,
+  waitForImageIndex,
+} = require('./support/photos');
 const { useKeyway } = require('./support/use-keyway');
 
 const keyway = useKeyway();
@@ -26,7 +31,9 @@ async function findSkusByShape(shapeName) {
 }
 
 const insertCatalogImage = (imageKey) =>
-  keyway.db.run("INSERT INTO catalog_images (image_key, product_ids) VALUES ($1, '{}')", [imageKey]);
+  keyway.db.run("INSERT INTO catalog_images (image_key, product_ids) VALUES ($1, '{}')", [
+    imageKey,
+  ]);
 
 describe('image index', () => {
   beforeEach(() => importProductsWithImages(keyway, CATALOG_ROWS));
@@ -43,18 +50,25 @@ describe('image index', () => {
   });
 
   test('excludes a discontinued product', async () => {
-    await importProductsWithImages(keyway, [{ sku: 'M1', shapeName: 'mallet', discontinued: true }]);
+    await importProductsWithImages(keyway, [
+      { sku: 'M1', shapeName: 'mallet', discontinued: true },
+    ]);
     assert.deepEqual(await findSkusByShape('mallet'), ['W1', 'W2']);
   });
 
   test('ignores the vectors of another encoder', async () => {
     await importProductsWithImages(keyway, [{ sku: 'M1', shapeName: 'wedge' }]);
-    await keyway.db.run("UPDATE image_vectors SET encoder_id = 'other' WHERE id = (SELECT max(id) FROM image_vectors)");
+    await keyway.db.run(
+      "UPDATE image_vectors SET encoder_id = 'other' WHERE id = (SELECT max(id) FROM image_vectors)",
+    );
     assert.deepEqual(await findSkusByShape('wedge'), ['W1', 'W2']);
   });
 
   test('the job continues past its first batch', async () => {
-    const image = await sharp(await drawPart('wedge')).resize(16).webp().toBuffer();
+    const image = await sharp(await drawPart('wedge'))
+      .resize(16)
+      .webp()
+      .toBuffer();
     for (let index = 0; index < 60; index += 1) {
       await fs.writeFile(path.join(keyway.env.MEDIA_DIR, 'products', `extra-${index}.webp`), image);
       await insertCatalogImage(`extra-${index}`);

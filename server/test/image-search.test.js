@@ -6,7 +6,15 @@ const sharp = require('sharp');
 const { MAX_PHOTO_BYTES } = require('@keyway/rules/limits');
 const deleteExpiredPhotosJob = require('../jobs/delete-expired-photos');
 const { MAX_PENDING_PHOTOS } = require('../services/vision/engine');
-const { createPhoto, drawBarcode, drawNameplate, drawPart, importProductsWithImages, postPhoto, searchByPhoto } = require('./support/photos');
+const {
+  createPhoto,
+  drawBarcode,
+  drawNameplate,
+  drawPart,
+  importProductsWithImages,
+  postPhoto,
+  searchByPhoto,
+} = require('./support/photos');
 const { useKeyway } = require('./support/use-keyway');
 
 const keyway = useKeyway();
@@ -45,7 +53,8 @@ describe('POST /image-search', () => {
     await importProductsWithImages(keyway, CATALOG_ROWS);
   });
 
-  const searchForSubject = async (subject, options) => searchByPhoto(buyer, await createPhoto(subject, options));
+  const searchForSubject = async (subject, options) =>
+    searchByPhoto(buyer, await createPhoto(subject, options));
 
   async function getStoredQuery(queryId) {
     const query = await keyway.db.one('SELECT * FROM image_queries WHERE id = $1', [queryId]);
@@ -54,7 +63,10 @@ describe('POST /image-search', () => {
 
   async function storePhoto({ ageInDays }) {
     const { id } = await searchByPhoto(buyer, await drawPart('mallet'));
-    await keyway.db.run('UPDATE image_queries SET created_at = now() - make_interval(days => $2) WHERE id = $1', [id, ageInDays]);
+    await keyway.db.run(
+      'UPDATE image_queries SET created_at = now() - make_interval(days => $2) WHERE id = $1',
+      [id, ageInDays],
+    );
     return getStoredQuery(id);
   }
 
@@ -65,7 +77,9 @@ describe('POST /image-search', () => {
   });
 
   test('matches a part that lies on a white sheet on a dark surface', async () => {
-    const sheet = sharp(await drawPart('bracket')).flatten({ background: 'white' }).toBuffer();
+    const sheet = sharp(await drawPart('bracket'))
+      .flatten({ background: 'white' })
+      .toBuffer();
     const { items } = await searchForSubject(sheet, { angle: 20, surfaceColor: '#3f4b45' });
     assert.equal(items[0].sku, 'BRACKET');
   });
@@ -107,7 +121,9 @@ describe('POST /image-search', () => {
 
   test("does not resolve another account's bin label", async () => {
     const otherUser = await keyway.addUser({ role: 'admin' });
-    await otherUser.post('/bin-labels', { code: 'BL-77', sku: 'VALVE', defaultQty: 1, location: 'A' }).expect(201);
+    await otherUser
+      .post('/bin-labels', { code: 'BL-77', sku: 'VALVE', defaultQty: 1, location: 'A' })
+      .expect(201);
     const photo = await createPhoto(drawBarcode('qrcode', 'BL-77'));
     const hasValve = ({ items }) => items.some((item) => item.sku === 'VALVE');
     assert.equal(hasValve(await searchByPhoto(otherUser, photo)), true);
@@ -124,26 +140,40 @@ describe('POST /image-search', () => {
 
   for (const angle of [0, 90, 200]) {
     test(`matches a printed part number at ${angle} degrees`, async () => {
-      const { items } = await searchForSubject(drawNameplate(['BALL VALVE', 'PART BV-4473']), { angle });
+      const { items } = await searchForSubject(drawNameplate(['BALL VALVE', 'PART BV-4473']), {
+        angle,
+      });
       assert.deepEqual(summarizeMatch(items[0]), { sku: 'VALVE', matchedBy: 'part_number' });
     });
   }
 
   test('returns 20 repair parts for the model on a light-on-dark nameplate', async () => {
-    const nameplate = drawNameplate(['HYDRELL PUMPS', 'MODEL HCP-740', '230V 60HZ'], { textColor: 'white', plateColor: '#16324f' });
+    const nameplate = drawNameplate(['HYDRELL PUMPS', 'MODEL HCP-740', '230V 60HZ'], {
+      textColor: 'white',
+      plateColor: '#16324f',
+    });
     const { items } = await searchForSubject(nameplate, { angle: -6 });
-    assert.deepEqual(items.map((item) => item.matchedBy), Array(20).fill('model_number'));
+    assert.deepEqual(
+      items.map((item) => item.matchedBy),
+      Array(20).fill('model_number'),
+    );
   });
 
   test('records the user and the result SKUs', async () => {
     const { id, items } = await searchForSubject(drawPart('mallet'));
     const query = await getStoredQuery(id);
     assert.equal(query.userId, buyer.id);
-    assert.deepEqual(query.resultSkus, items.map((item) => item.sku));
+    assert.deepEqual(
+      query.resultSkus,
+      items.map((item) => item.sku),
+    );
   });
 
   test('stores the photo without its metadata', async () => {
-    const photo = await createBlankImage(60, 40).withExif({ IFD0: { Artist: 'Private' } }).jpeg().toBuffer();
+    const photo = await createBlankImage(60, 40)
+      .withExif({ IFD0: { Artist: 'Private' } })
+      .jpeg()
+      .toBuffer();
     const { photoPath } = await getStoredQuery((await searchByPhoto(buyer, photo)).id);
     assert.equal((await sharp(photoPath).metadata()).exif, undefined);
   });
@@ -184,7 +214,8 @@ describe('POST /image-search', () => {
   const INVALID_UPLOADS = {
     'a text file': async () => Buffer.from('sku,qty'),
     'an empty file': async () => Buffer.alloc(0),
-    'an SVG': async () => Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'),
+    'an SVG': async () =>
+      Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'),
     'a truncated JPEG': async () => (await createPhoto(drawPart('mallet'))).subarray(0, 3000),
   };
   for (const [description, createUpload] of Object.entries(INVALID_UPLOADS)) {
@@ -205,7 +236,13 @@ describe('POST /image-search', () => {
   });
 
   test('rejects an image over the pixel limit with 413', async () => {
-    const { body } = await postPhoto(buyer, await createBlankImage(10_000, 5001).extractChannel(0).png({ compressionLevel: 1 }).toBuffer()).expect(413);
+    const { body } = await postPhoto(
+      buyer,
+      await createBlankImage(10_000, 5001)
+        .extractChannel(0)
+        .png({ compressionLevel: 1 })
+        .toBuffer(),
+    ).expect(413);
     assert.match(body.message, /50 megapixels/);
   });
 

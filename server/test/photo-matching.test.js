@@ -1,9 +1,16 @@
 const assert = require('node:assert/strict');
 const { test } = require('node:test');
 const { selectVariedCandidates } = require('../services/vision/matching/diversify');
-const { listCorrectedCandidates, listNumberCandidates } = require('../services/vision/matching/number-candidates');
+const {
+  listCorrectedCandidates,
+  listNumberCandidates,
+} = require('../services/vision/matching/number-candidates');
 
-const createCandidate = (imageId, categoryId, similarity) => ({ imageId, similarity, product: { categoryId } });
+const createCandidate = (imageId, categoryId, similarity) => ({
+  imageId,
+  similarity,
+  product: { categoryId },
+});
 
 const selectImageIds = (candidates, count) =>
   selectVariedCandidates(candidates, count).map((candidate) => candidate.imageId);
@@ -25,11 +32,19 @@ test('a letter that was read in place of a digit is corrected', () => {
 });
 
 test('a nearly as similar image outranks a repeat of the best image', () => {
-  const candidates = [createCandidate(1, 'screws', 0.7), createCandidate(1, 'screws', 0.7), createCandidate(2, 'bolts', 0.65)];
+  const candidates = [
+    createCandidate(1, 'screws', 0.7),
+    createCandidate(1, 'screws', 0.7),
+    createCandidate(2, 'bolts', 0.65),
+  ];
   assert.deepEqual(selectImageIds(candidates, 3), [1, 2, 1]);
 });
 
 test('a dissimilar image does not outrank a repeat of the best image', () => {
-  const candidates = [createCandidate(1, 'screws', 0.8), createCandidate(1, 'screws', 0.8), createCandidate(2, 'gloves', 0.3)];
+  const candidates = [
+    createCandidate(1, 'screws', 0.8),
+    createCandidate(1, 'screws', 0.8),
+    createCandidate(2, 'gloves', 0.3),
+  ];
   assert.deepEqual(selectImageIds(candidates, 2), [1, 1]);
 });

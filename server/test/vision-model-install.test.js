@@ -6,7 +6,12 @@ const os = require('node:os');
 const path = require('node:path');
 const { test } = require('node:test');
 const { readEncoderConfig } = require('../services/vision/encoder-config');
-const { MODEL_DESCRIPTION, downloadArchive, installModel } = require('../services/vision/model-install/install-model');
+const {
+  MODEL_DESCRIPTION,
+  downloadArchive,
+  installModel,
+} = require('../services/vision/model-install/install-model');
+const { runAdmin } = require('./support/keyway');
 
 async function createTempDirectory(context) {
   const directory = await fs.mkdtemp(path.join(os.tmpdir(), 'keyway-model-'));
@@ -43,13 +48,23 @@ test('downloadArchive reports progress up to 100 percent', async (context) => {
 
 test('downloadArchive names the status of a failed request', async (context) => {
   const url = await startArchiveServer(context, 404, '');
-  await assert.rejects(downloadArchive({ url, byteCount: 7 }, () => {}), /HTTP 404/);
+  await assert.rejects(
+    downloadArchive({ url, byteCount: 7 }, () => {}),
+    /HTTP 404/,
+  );
 });
 
 test('installModel writes nothing if the checksum differs', async (context) => {
   const directory = await createTempDirectory(context);
   await assert.rejects(installModel(Buffer.from('altered'), directory), /SHA-256/);
   assert.deepEqual(await fs.readdir(directory), []);
+});
+
+test('fetch-model without --archive names the file to download', async (context) => {
+  const { stderr } = await runAdmin({ VISION_MODEL_DIR: await createTempDirectory(context) }, [
+    'fetch-model',
+  ]);
+  assert.match(stderr, /Download efficientnet_lite2.*--archive FILE_OR_URL/);
 });
 
 test('different weights have different encoder ids', async (context) => {
@@ -60,5 +75,8 @@ test('different weights have different encoder ids', async (context) => {
 
 test('an invalid field of model.json is named', async (context) => {
   const description = { ...MODEL_DESCRIPTION, mean: 0.5 };
-  await assert.rejects(readConfigOfModel(context, 'weights', description), /"mean" in .* must be three numbers/);
+  await assert.rejects(
+    readConfigOfModel(context, 'weights', description),
+    /"mean" in .* must be three numbers/,
+  );
 });

@@ -20,7 +20,8 @@ async function decodePhoto(upload) {
   const pipeline = sharp(upload, { autoOrient: true, failOn: 'error', limitInputPixels: false });
   const { format, width, height } = await pipeline.metadata().catch(throwUnreadableError);
   if (!ACCEPTED_FORMATS.includes(format)) throwUnreadableError();
-  if (width * height > MAX_PHOTO_PIXELS) throw new AppError(413, 'too_large', PHOTO_ERRORS.tooLarge);
+  if (width * height > MAX_PHOTO_PIXELS)
+    throw new AppError(413, 'too_large', PHOTO_ERRORS.tooLarge);
 
   shrinkToFit(pipeline, PHOTO_SIZE).flatten({ background: 'white' }).toColorspace('srgb');
   const image = await toRaster(pipeline).catch(throwUnreadableError);

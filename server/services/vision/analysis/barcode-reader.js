@@ -7,12 +7,17 @@ const RETRY_IMAGE_SIZE = 1000;
 
 // Without `wasmBinary`, zxing-wasm downloads its module from a CDN.
 prepareZXingModule({
-  overrides: { wasmBinary: fs.readFileSync(require.resolve('zxing-wasm/reader/zxing_reader.wasm')) },
+  overrides: {
+    wasmBinary: fs.readFileSync(require.resolve('zxing-wasm/reader/zxing_reader.wasm')),
+  },
 });
 
 async function readBarcodeTexts(pipeline) {
   const rgbaImage = await toRaster(pipeline.toColorspace('srgb').ensureAlpha());
-  const barcodes = await readBarcodes(rgbaImage, { maxNumberOfSymbols: MAX_BARCODE_COUNT, textMode: 'Plain' });
+  const barcodes = await readBarcodes(rgbaImage, {
+    maxNumberOfSymbols: MAX_BARCODE_COUNT,
+    textMode: 'Plain',
+  });
   return [...new Set(barcodes.map((barcode) => barcode.text))];
 }
 

@@ -89,7 +89,8 @@ function segmentWithinSheet(image, outerPixelIndexes) {
 
   const sheetColor = getMedianColor(image, marginIndexes);
   if (Math.min(...sheetColor) < MIN_SHEET_INTENSITY) return null;
-  const isSheetColored = (index) => getColorDistance(image, index, sheetColor) <= MIN_COLOR_DISTANCE;
+  const isSheetColored = (index) =>
+    getColorDistance(image, index, sheetColor) <= MIN_COLOR_DISTANCE;
   const plainMarginRatio = marginIndexes.filter(isSheetColored).length / marginIndexes.length;
   if (plainMarginRatio < MIN_PLAIN_MARGIN_RATIO) return null;
 

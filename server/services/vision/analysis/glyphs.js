@@ -60,7 +60,13 @@ function extractGlyphs(mask, imageWidth, getRange) {
     if (size < MIN_GLYPH_SIZE || size > MAX_GLYPH_SIZE) continue;
     if (pixelIndexes.length < width * height * MIN_FILL_RATIO) continue;
     const { min, max } = getRange(pixelIndexes[0] % imageWidth, top);
-    glyphs.push({ x: left + width / 2, y: top + height / 2, size, contrast: max - min, pixelIndexes });
+    glyphs.push({
+      x: left + width / 2,
+      y: top + height / 2,
+      size,
+      contrast: max - min,
+      pixelIndexes,
+    });
   }
   const getProminence = (glyph) => glyph.contrast * Math.sqrt(glyph.size);
   return glyphs.sort((a, b) => getProminence(b) - getProminence(a)).slice(0, MAX_GLYPH_COUNT);

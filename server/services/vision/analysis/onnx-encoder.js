@@ -35,8 +35,11 @@ async function locateObject(image) {
   const imageSize = Math.max(image.width, image.height);
   const scale = imageSize / Math.max(preview.width, preview.height);
   const objectSize = Math.max(box.width, box.height) * scale;
-  const cropSize = Math.ceil(Math.max(objectSize * CROP_TO_OBJECT_RATIO, imageSize * MIN_CROP_TO_IMAGE_RATIO));
-  const getOffset = (center, limit) => Math.round(Math.max(0, Math.min(limit - cropSize, center * scale - cropSize / 2)));
+  const cropSize = Math.ceil(
+    Math.max(objectSize * CROP_TO_OBJECT_RATIO, imageSize * MIN_CROP_TO_IMAGE_RATIO),
+  );
+  const getOffset = (center, limit) =>
+    Math.round(Math.max(0, Math.min(limit - cropSize, center * scale - cropSize / 2)));
   const region = {
     left: getOffset(box.left + box.width / 2, image.width),
     top: getOffset(box.top + box.height / 2, image.height),
@@ -47,19 +50,31 @@ async function locateObject(image) {
 }
 
 function cropObject(image, { region, background }, size) {
-  return toRaster(toPipeline(image).extract(region).resize(size, size, { fit: 'contain', background }));
+  return toRaster(
+    toPipeline(image).extract(region).resize(size, size, { fit: 'contain', background }),
+  );
 }
 
 /** Mirrors the square raster `view` and rotates it by 45 degrees, keeping its size and scale. */
 async function createDiagonalView(view, background) {
   const rotated = await toRaster(toPipeline(view).flop().rotate(45, { background }));
   const offset = Math.floor((rotated.width - view.width) / 2);
-  return toRaster(toPipeline(rotated).extract({ left: offset, top: offset, width: view.width, height: view.height }));
+  return toRaster(
+    toPipeline(rotated).extract({
+      left: offset,
+      top: offset,
+      width: view.width,
+      height: view.height,
+    }),
+  );
 }
 
 /** Returns the most probable of `labels` (class index to text) as `{ text, probability }`. */
 function selectLabel(probabilities, labels) {
-  const candidates = Object.entries(labels).map(([classIndex, text]) => ({ text, probability: probabilities[classIndex] }));
+  const candidates = Object.entries(labels).map(([classIndex, text]) => ({
+    text,
+    probability: probabilities[classIndex],
+  }));
   return candidates.sort((a, b) => b.probability - a.probability)[0];
 }
 
@@ -68,7 +83,9 @@ async function createOnnxEncoder(config) {
   const { modelPath, inputSize, embeddingOutput, classifier } = config;
   const session = await InferenceSession.create(modelPath, { intraOpNumThreads: 1 });
   if (!session.outputNames.includes(embeddingOutput)) {
-    throw new Error(`${modelPath} has no output "${embeddingOutput}", only: ${session.outputNames}`);
+    throw new Error(
+      `${modelPath} has no output "${embeddingOutput}", only: ${session.outputNames}`,
+    );
   }
 
   const runModel = (view) => session.run({ [session.inputNames[0]]: toInputTensor(view, config) });
@@ -84,7 +101,9 @@ async function createOnnxEncoder(config) {
     const location = await locateObject(image);
     const croppedView = await cropObject(image, location, inputSize);
     const diagonalView = await createDiagonalView(croppedView, location.background);
-    const fullView = await toRaster(toPipeline(image).resize(inputSize, inputSize, { fit: 'fill' }));
+    const fullView = await toRaster(
+      toPipeline(image).resize(inputSize, inputSize, { fit: 'fill' }),
+    );
     const results = await Promise.all([croppedView, diagonalView, fullView].map(runModel));
 
     const vector = averageVectors(results.map(getEmbedding));

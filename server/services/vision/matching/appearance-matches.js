@@ -13,7 +13,11 @@ async function loadCandidates(db, accountId, neighbors) {
      JOIN products p ON p.id = ANY(image.product_ids)
      WHERE NOT p.discontinued AND image.image_key = ANY(p.image_keys)
      ORDER BY neighbor.similarity DESC, p.id`,
-    [accountId, neighbors.map(({ imageId }) => imageId), neighbors.map(({ similarity }) => similarity)],
+    [
+      accountId,
+      neighbors.map(({ imageId }) => imageId),
+      neighbors.map(({ similarity }) => similarity),
+    ],
   );
   const candidatesBySku = new Map();
   for (const row of rows) {

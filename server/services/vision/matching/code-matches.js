@@ -41,7 +41,9 @@ async function findNumberMatches(db, accountId, numbers) {
     findPartsForModels(db, accountId, numbers),
   ]);
   return [
-    ...lookups.flatMap((lookup) => toMatches(getMatchedProducts(lookup), 'part_number', lookup.number)),
+    ...lookups.flatMap((lookup) =>
+      toMatches(getMatchedProducts(lookup), 'part_number', lookup.number),
+    ),
     ...models.flatMap(({ model, items }) => toMatches(items, 'model_number', model)),
   ].sort((a, b) => b.matchedText.length - a.matchedText.length);
 }

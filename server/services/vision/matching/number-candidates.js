@@ -12,7 +12,19 @@ const RATING_PATTERN =
 const WORD_PATTERN = /[A-Z\d](?:[A-Z\d./-]*[A-Z\d])?/g;
 const CAPTION_PATTERN = /\b(?:MODEL|MOD|NO|CAT|TYPE|P\/N)\b\.?/g;
 
-const CONFUSABLE_CHARACTERS = { O: '0', 0: 'O', I: '1', L: '1', 1: 'I', S: '5', 5: 'S', B: '8', 8: 'B', Z: '2', 2: 'Z' };
+const CONFUSABLE_CHARACTERS = {
+  O: '0',
+  0: 'O',
+  I: '1',
+  L: '1',
+  1: 'I',
+  S: '5',
+  5: 'S',
+  B: '8',
+  8: 'B',
+  Z: '2',
+  2: 'Z',
+};
 
 function splitWords(line) {
   const text = line
