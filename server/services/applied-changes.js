@@ -1,3 +1,5 @@
+const { buildArrayParameterSql } = require('../utils/array-parameter');
+
 /**
  * Applies each change once, however often a device sends it, and returns every change's outcome.
  * The caller holds the user's cart lock (`lockCart`), which puts that user's requests in line.
@@ -8,9 +10,11 @@
 async function applyOnce(tx, userId, changes, apply) {
   const named = changes.flatMap(({ undoes }) => undoes ?? []);
   const earlier = await tx.all(
-    `SELECT id, undoes, outcome FROM applied_changes WHERE user_id = $1 AND id = ANY($2)
+    `SELECT id, undoes, outcome FROM applied_changes
+     WHERE user_id = $1 AND id = ANY(${buildArrayParameterSql('$2', 'uuid[]')})
      UNION ALL
-     SELECT id, undoes, outcome FROM applied_changes WHERE user_id = $1 AND undoes = ANY($3)`,
+     SELECT id, undoes, outcome FROM applied_changes
+     WHERE user_id = $1 AND undoes = ANY(${buildArrayParameterSql('$3', 'uuid[]')})`,
     [userId, [...changes.map(({ id }) => id), ...named], named],
   );
   const outcomes = new Map(earlier.map(({ id, outcome }) => [id, outcome]));

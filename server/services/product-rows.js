@@ -1,5 +1,6 @@
 // The short form of a product that every list, line and card carries.
 const { customerPriceCents } = require('@keyway/rules/price');
+const { buildArrayParameterSql } = require('../utils/array-parameter');
 
 const pictureUrl = (key) => `/media/products/${key}.webp`;
 const thumbnailUrl = (key) => (key ? `/media/products/${key}-thumb.webp` : null);
@@ -52,7 +53,8 @@ function toProductRow([
 /** A Map from SKU to product row. Unknown SKUs are left out. */
 async function productRowsBySku(db, accountId, skus) {
   const rows = await db.all(
-    `SELECT ${productRowSql('$1')} AS product FROM products p WHERE p.sku = ANY($2)`,
+    `SELECT ${productRowSql('$1')} AS product FROM products p
+     WHERE p.sku = ANY(${buildArrayParameterSql('$2', 'text[]')})`,
     [accountId, skus],
   );
   return new Map(rows.map(({ product }) => toProductRow(product)).map((row) => [row.sku, row]));
