@@ -11,7 +11,7 @@ const {
   createSignedInVisits,
   listRegisteredScreenNames,
 } = require('./support/screens');
-const { getField } = require('./support/sign-in');
+const { expectSignedIn, getField } = require('./support/sign-in');
 
 const MAX_TAB_PRESSES = 80;
 
@@ -81,7 +81,10 @@ test('an order is placed by keyboard alone @desktop', async ({
   await page.goto('/');
 
   await tabTo(page, getField(page, 'Email'));
-  await page.keyboard.type(`${buyer.email}\n${password}\n`);
+  await page.keyboard.type(buyer.email);
+  await tabTo(page, getField(page, 'Password'));
+  await page.keyboard.type(`${password}\n`);
+  await expectSignedIn(page);
   await tabTo(page, page.getByRole('combobox'), 'Shift+Tab');
   await page.keyboard.type('impeller\n');
   await activateByKeyboard(page, page.getByRole('link', { name: PRODUCT.name }));

@@ -28,10 +28,13 @@ function SubmitStatus({ checkout, submission: { isPending, error } }) {
       </Text>
     );
   }
+  if (error?.status === 402) {
+    const message = `${error.message} Your cart is kept. Choose another way to pay.`;
+    return <Notice tone="error" title="Payment did not go through" message={message} />;
+  }
   // Line problems are shown on their own card.
   if (error && !error.body?.problems) {
-    const title = error.status === 402 ? 'Payment did not go through' : 'Not ordered yet';
-    return <Notice tone="error" title={title} message={error.message} />;
+    return <Notice tone="error" title="Not ordered yet" message={error.message} />;
   }
   if (!checkout.canSubmit) return null;
   return (

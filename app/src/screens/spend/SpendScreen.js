@@ -35,7 +35,7 @@ function SpendReport({ report, period, onChangePeriod }) {
       <EmptyState
         icon="bar-chart-outline"
         title="No orders in this period"
-        message={`Nothing was ordered in ${formatPeriod(period)}. Choose other months above.`}
+        message={`There is no spend for ${formatPeriod(period)}. Choose other months above.`}
       />
     );
   }
