@@ -4,6 +4,7 @@ const path = require('node:path');
 const { before, describe, test } = require('node:test');
 const sharp = require('sharp');
 const { importCsv, importProducts, writeCatalogFile } = require('./support/catalog');
+const { runAdmin } = require('./support/keyway');
 const { useKeyway } = require('./support/use-keyway');
 
 const keyway = useKeyway();
@@ -199,6 +200,14 @@ describe('catalog import', () => {
       const { code, stderr } = await runCommand('Code,name\nCLI4,Nut');
       assert.equal(code, 1);
       assert.match(stderr, /--map sku=Heading/);
+    });
+
+    test('imports nothing when npm has consumed --dry-run', async () => {
+      const filePath = await writeCatalogFile(keyway, 'sku,name,listPrice\nNPM,Nut,1');
+      const npmEnv = { npm_lifecycle_event: 'admin', npm_config_dry_run: 'true', INIT_CWD: '.' };
+      const { stderr } = await runAdmin({ ...keyway.env, ...npmEnv }, ['import-catalog', filePath]);
+      assert.match(stderr, /npm consumed --dry-run/);
+      assert.equal(await getProduct('NPM'), undefined);
     });
 
     test('changes nothing with --dry-run', async () => {

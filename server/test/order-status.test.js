@@ -33,6 +33,13 @@ describe('operator commands', () => {
     assert.deepEqual([status, carrier, trackingNumber], ['shipped', 'UPS', '1Z99']);
   });
 
+  test('correcting the carrier keeps the tracking number', async () => {
+    const { orderNumber } = await createOrder();
+    await shipOrder(keyway.db, orderNumber, { carrier: 'UPS', trackingNumber: '1Z99' });
+    const { carrier, trackingNumber } = await shipOrder(keyway.db, orderNumber, { carrier: 'DHL' });
+    assert.deepEqual([carrier, trackingNumber], ['DHL', '1Z99']);
+  });
+
   test('deliver-order exits with 1 for an order that has not shipped', async () => {
     const { orderNumber } = await createOrder();
     const { code, stderr } = await keyway.runAdmin(['deliver-order', orderNumber]);

@@ -143,6 +143,16 @@ describe('operator commands', () => {
     assert.deepEqual([code, stderr], [1, `Quote ${number} has no price for ${lines[1].sku}.\n`]);
   });
 
+  test('price-quote rejects a price above the list price', async () => {
+    const { number, lines } = await addQuote(keyway, buyer, { status: 'submitted' });
+    const { stderr } = await keyway.runAdmin([
+      'price-quote',
+      `Q-${number}`,
+      `${lines[0].sku}=1999`,
+    ]);
+    assert.match(stderr, /above its list price of \$40\.00/);
+  });
+
   test('decline-quote mails the note to the buyer', async () => {
     const { number } = await addQuote(keyway, buyer, { status: 'submitted' });
     await keyway.runAdmin(['decline-quote', `${number}`, '--note', 'Below the minimum volume.']);

@@ -32,6 +32,7 @@ async function runCreateAccount({ db }, options) {
 function registerCreateAccount(program, withDependencies) {
   program
     .command('create-account')
+    .helpGroup('Accounts:')
     .description('create an account and its first admin')
     .requiredOption('--company <name>', "the company's name")
     .requiredOption('--name <name>', "the admin's name")

@@ -32,6 +32,7 @@ async function fetchModel({ settings }, options) {
 module.exports = function registerFetchModel(program, withDependencies) {
   program
     .command('fetch-model')
+    .helpGroup('Search:')
     .description('install the photo search model in VISION_MODEL_DIR')
     .option('--archive <source>', 'the path or URL of the model archive')
     .action(withDependencies(fetchModel));

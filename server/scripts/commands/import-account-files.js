@@ -1,4 +1,5 @@
 const { plural } = require('@keyway/rules/format');
+const { getImportExitCode } = require('../import-exit-code');
 
 const IMPORT_COMMANDS = [
   {
@@ -15,16 +16,11 @@ const IMPORT_COMMANDS = [
   },
 ];
 
-/** 0: every row was imported. 2: some rows were. 1: none was. */
-function getExitCode({ importedCount, rejectedRows }) {
-  if (importedCount === 0) return 1;
-  return rejectedRows.length > 0 ? 2 : 0;
-}
-
 module.exports = function registerImportCommands(program, withDependencies) {
   for (const { name, description, noun, loadImporter } of IMPORT_COMMANDS) {
     program
       .command(name)
+      .helpGroup('Accounts:')
       .description(description)
       .argument('<file>', 'a CSV or XLSX file')
       .requiredOption('--account <email>', 'the email address of any member of the account')
@@ -38,7 +34,7 @@ module.exports = function registerImportCommands(program, withDependencies) {
             console.error(`Line ${line}: ${message}`);
           }
           console.log(`Imported ${plural(report.importedCount, noun)}.`);
-          process.exitCode = getExitCode(report);
+          process.exitCode = getImportExitCode(report.importedCount, report.rejectedRows.length);
         }),
       );
   }

@@ -1,6 +1,6 @@
-const path = require('node:path');
 const { InvalidArgumentError } = require('commander');
 const { formatCount, plural } = require('@keyway/rules/format');
+const { getImportExitCode } = require('../import-exit-code');
 
 const PROGRESS_INTERVAL_MS = 2000;
 const PHASE_LABELS = {
@@ -49,15 +49,8 @@ function printSummary(summary, isDryRun) {
   if (isDryRun || importedCount === 0) console.log('Nothing was changed.');
 }
 
-function getExitCode({ importedCount, refusedCount }) {
-  if (importedCount === 0) return 1;
-  return refusedCount > 0 ? 2 : 0;
-}
-
-async function runImport(dependencies, file, options) {
+async function runImport(dependencies, filePath, options) {
   const { importCatalog } = require('../../services/catalog/import-catalog');
-  // npm runs scripts in the project root, and sets INIT_CWD to the directory it was started in.
-  const filePath = path.resolve(process.env.INIT_CWD ?? '', file);
   const summary = await importCatalog(dependencies, filePath, {
     mapping: options.map,
     defaults: options.default,
@@ -66,12 +59,13 @@ async function runImport(dependencies, file, options) {
     onSkippedRow: printSkippedRow,
   });
   printSummary(summary, options.dryRun);
-  process.exitCode = getExitCode(summary);
+  process.exitCode = getImportExitCode(summary.importedCount, summary.refusedCount);
 }
 
 module.exports = function registerImportCatalog(program, withDependencies) {
   program
     .command('import-catalog')
+    .helpGroup('Data:')
     .description('add and update products from a CSV or XLSX file')
     .argument('<file>', 'the catalog file')
     .option('--map <field=Heading>', 'read a field from the column with this heading', collectPair)

@@ -12,6 +12,7 @@ async function runImportNextDayZips({ db }, filePath) {
 function registerImportNextDayZips(program, withDependencies) {
   program
     .command('import-next-day-zips')
+    .helpGroup('Data:')
     .description('replace the table of ZIP codes that get next-day delivery')
     .argument('<file>', 'CSV or XLSX with a ZIP column of 3-digit prefixes or 5-digit codes')
     .action(withDependencies(runImportNextDayZips));

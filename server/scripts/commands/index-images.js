@@ -23,6 +23,7 @@ async function indexAllImages(dependencies) {
 module.exports = function registerIndexImages(program, withDependencies) {
   program
     .command('index-images')
+    .helpGroup('Search:')
     .description("bring photo search up to date with the catalog's images")
     .action(
       withDependencies(async (dependencies) => {

@@ -1,6 +1,7 @@
-module.exports = (program, withDependencies) => {
+module.exports = function registerMigrate(program, withDependencies) {
   program
     .command('migrate')
+    .helpGroup('Data:')
     .description('bring the database schema up to date')
     .action(
       withDependencies(async (dependencies) => {

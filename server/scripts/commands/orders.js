@@ -34,7 +34,7 @@ async function runListOrders({ db, settings }, { status, limit }) {
 
 async function runExportOrders(dependencies, file, options) {
   const { exportPlacedOrders } = require('../../services/orders/fulfillment');
-  const filePath = path.resolve(process.env.INIT_CWD ?? '', file);
+  const filePath = path.resolve(file);
   const orderCount = await exportPlacedOrders(dependencies, filePath, {
     includeExported: options.all,
   });
@@ -63,6 +63,7 @@ async function runCancelOrder({ db }, orderNumber, { reason }) {
 }
 
 module.exports = function registerOrderCommands(program, withDependencies) {
+  program.commandsGroup('Orders:');
   const addOrderCommand = (name) =>
     program.command(name).argument('<number>', 'the order number', parsePositiveInteger);
 
@@ -85,7 +86,7 @@ module.exports = function registerOrderCommands(program, withDependencies) {
     .action(withDependencies(runExportOrders));
 
   addOrderCommand('ship-order')
-    .description('mark a placed order as shipped, or correct its tracking number')
+    .description('mark a placed order as shipped, or correct its carrier or tracking number')
     .option('--carrier <name>', 'the carrier, such as UPS')
     .option('--tracking <number>', 'the tracking number')
     .action(withDependencies(runShipOrder));

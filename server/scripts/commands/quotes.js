@@ -56,6 +56,7 @@ function printQuote(quote, timeZone) {
 }
 
 module.exports = function registerQuoteCommands(program, withDependencies) {
+  program.commandsGroup('Sales desk:');
   program
     .command('list-quotes')
     .description('list the quotes that are waiting for prices, oldest first')

@@ -8,6 +8,7 @@ async function rebuildSearchIndex({ db }) {
 module.exports = function registerRebuildCommand(program, withDependencies) {
   program
     .command('rebuild-search-index')
+    .helpGroup('Search:')
     .description('recreate the search index from the catalog; search stays available meanwhile')
     .action(withDependencies(rebuildSearchIndex));
 };

@@ -9,6 +9,7 @@ async function runSetTerms({ db }, email, state) {
 function registerSetTerms(program, withDependencies) {
   program
     .command('set-terms')
+    .helpGroup('Accounts:')
     .description('switch ordering on account terms on or off')
     .argument('<email>', 'the email of any member of the account')
     .addArgument(new Argument('<state>').choices(['on', 'off']))

@@ -17,6 +17,7 @@ async function removeEntries({ db }, shorthand, expansion) {
 }
 
 module.exports = function registerShorthandCommands(program, withDependencies) {
+  program.commandsGroup('Search:');
   program
     .command('list-shorthand')
     .description('print the abbreviations and synonyms that search understands')

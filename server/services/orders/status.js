@@ -1,4 +1,5 @@
 // Status changes after checkout. Each function takes the order number and returns the updated order.
+const { ORDER_STATUS_TITLES } = require('@keyway/rules/order-format');
 const { conflict, notFound } = require('../../utils/app-error');
 const { queueRefund } = require('../payments/refunds');
 const { revertPurchase } = require('../purchase-stats');
@@ -15,12 +16,15 @@ const ALLOWED_SOURCE_STATUSES = {
   cancelled: ['pending_payment', 'placed'],
 };
 
+const formatStatus = (status) => ORDER_STATUS_TITLES[status].toLowerCase();
+
 function assertTransition({ number, status }, targetStatus) {
   const allowedStatuses = ALLOWED_SOURCE_STATUSES[targetStatus];
   if (allowedStatuses.includes(status)) return;
+  const allowedText = allowedStatuses.map(formatStatus).join(' or ');
   throw conflict(
     'invalid_transition',
-    `Order ${number} is ${status}. Only a ${allowedStatuses.join(' or ')} order can be ${targetStatus}.`,
+    `Order ${number} is ${formatStatus(status)}. Only a ${allowedText} order can be ${formatStatus(targetStatus)}.`,
   );
 }
 
@@ -36,15 +40,16 @@ const changeOrder = (db, orderNumber, applyChange) =>
     return updatedOrder;
   });
 
-/** May be repeated on a shipped order with a different `trackingNumber`, to correct it. */
+/** May be repeated on a shipped order to correct its `carrier` or `trackingNumber`. */
 const shipOrder = (db, orderNumber, { carrier, trackingNumber } = {}) =>
   changeOrder(db, orderNumber, async (tx, order) => {
-    const isCorrection =
-      order.status === 'shipped' && trackingNumber && trackingNumber !== order.trackingNumber;
+    const isCarrierChanged = carrier && carrier !== order.carrier;
+    const isTrackingChanged = trackingNumber && trackingNumber !== order.trackingNumber;
+    const isCorrection = order.status === 'shipped' && (isCarrierChanged || isTrackingChanged);
     if (!isCorrection) assertTransition(order, 'shipped');
     await tx.run(
       `UPDATE orders SET status = 'shipped', shipped_at = coalesce(shipped_at, now()),
-                         carrier = coalesce($2, carrier), tracking_number = $3
+                         carrier = coalesce($2, carrier), tracking_number = coalesce($3, tracking_number)
        WHERE id = $1`,
       [order.id, carrier, trackingNumber],
     );

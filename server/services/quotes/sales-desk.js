@@ -1,4 +1,5 @@
 // The sales desk's commands. They run the SQL that the desk could type, so the triggers validate it.
+const { formatMoney } = require('@keyway/rules/format');
 const { conflict, invalid, notFound } = require('../../utils/app-error');
 
 const CHECK_VIOLATION = '23514';
@@ -34,16 +35,24 @@ async function answerQuote(db, number, updateQuote) {
   }
 }
 
+/** Released prices cannot be corrected, so one above the list price is rejected as a typing error. */
+async function setLinePrice(tx, { quoteId, number }, { sku, priceCents }) {
+  const line = await tx.one(
+    `UPDATE quote_lines SET quoted_price_cents = $3 WHERE quote_id = $1 AND sku = $2
+     RETURNING (SELECT list_price_cents FROM products WHERE sku = $2)`,
+    [quoteId, sku, priceCents],
+  );
+  if (!line) throw invalid('prices', `Quote ${number} has no line for ${sku}.`);
+  if (priceCents > line.listPriceCents) {
+    const message = `${formatMoney(priceCents)} for ${sku} is above its list price of ${formatMoney(line.listPriceCents)}.`;
+    throw invalid('prices', message);
+  }
+}
+
 /** `prices` are `{ sku, priceCents }`. Returns `{ expiresAt }`. */
 function priceQuote(db, number, { prices, validDays, salesNote }) {
   return answerQuote(db, number, async (tx, quoteId) => {
-    for (const { sku, priceCents } of prices) {
-      const rowCount = await tx.run(
-        'UPDATE quote_lines SET quoted_price_cents = $3 WHERE quote_id = $1 AND sku = $2',
-        [quoteId, sku, priceCents],
-      );
-      if (rowCount === 0) throw invalid('prices', `Quote ${number} has no line for ${sku}.`);
-    }
+    for (const price of prices) await setLinePrice(tx, { quoteId, number }, price);
     return tx.one(
       `UPDATE quotes SET status = 'priced', expires_at = now() + make_interval(days => $2),
                          sales_note = coalesce($3, sales_note)
