@@ -26,7 +26,7 @@ module.exports = function createProductRouter(dependencies) {
   // Separate from the GET, because the app prefetches products that the user then does not open.
   router.post('/:sku/views', async (req, res) => {
     const { sku } = await getProduct(dependencies, req.user, req.params.sku);
-    dependencies.views.recordView(req.user.id, sku);
+    dependencies.productViews.recordView(req.user.id, sku);
     reply(res, { sku });
   });
 

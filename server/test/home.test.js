@@ -1,6 +1,6 @@
 const assert = require('node:assert/strict');
 const { beforeEach, describe, test } = require('node:test');
-const createViewRecorder = require('../dependencies/views');
+const createViewRecorder = require('../dependencies/productViews');
 const { placeOrder } = require('./support/orders');
 const { addPastOrders } = require('./support/purchase-history');
 const { addQuote } = require('./support/quotes');
@@ -91,7 +91,11 @@ describe('suggestions', () => {
       for (const sku of skus) recorder.recordView(buyer.id, sku);
       await recorder.close();
     }
-    assert.deepEqual(await keyway.dependencies.views.getViewedSkus(buyer.id), ['A', 'C', 'B']);
+    assert.deepEqual(await keyway.dependencies.productViews.getViewedSkus(buyer.id), [
+      'A',
+      'C',
+      'B',
+    ]);
   });
 });
 

@@ -111,13 +111,13 @@ describe('catalog routes', () => {
     test('records no view, because the request may be a prefetch', async () => {
       const viewer = await keyway.addUser();
       await getData('/products/SEAL1', viewer);
-      assert.deepEqual(await keyway.dependencies.views.getViewedSkus(viewer.id), []);
+      assert.deepEqual(await keyway.dependencies.productViews.getViewedSkus(viewer.id), []);
     });
 
     test('records a view for a POST to /views', async () => {
       const viewer = await keyway.addUser();
       await viewer.post('/products/SEAL1/views').expect(200);
-      assert.deepEqual(await keyway.dependencies.views.getViewedSkus(viewer.id), ['SEAL1']);
+      assert.deepEqual(await keyway.dependencies.productViews.getViewedSkus(viewer.id), ['SEAL1']);
     });
 
     test('returns 404 for an unknown or malformed SKU', async () => {

@@ -2,7 +2,7 @@ const express = require('express');
 const { periodForm } = require('@keyway/rules/forms/period');
 const { requireAdmin } = require('../../middleware/auth');
 const { inQuery, validate } = require('../../middleware/validate');
-const { findOrderIdsInPeriod, writeOrderLinesCsv } = require('../../services/order-export');
+const { findOrderIdsInPeriod, writeOrderLinesCsv } = require('../../services/orders/export');
 
 module.exports = function createOrderExportRouter(dependencies) {
   const router = express.Router();

@@ -34,14 +34,14 @@ function selectFrequentPreview(topItems, dueItems) {
   return (otherItems.length > 0 ? otherItems : topItems).slice(0, FREQUENT_PREVIEW_LIMIT);
 }
 
-async function getHistorySections({ db, views }, user) {
+async function getHistorySections({ db, productViews }, user) {
   const { accountId } = user;
   await expirePurchases(db, accountId);
   const [topItems, dueForReorder, recentOrders, viewedSkus] = await Promise.all([
     getFrequentItems(db, accountId, FREQUENT_PREVIEW_LIMIT + DUE_FOR_REORDER_LIMIT),
     getItemsDueForReorder(db, accountId, DUE_FOR_REORDER_LIMIT),
     getRecentOrders(db, user.id),
-    views.getViewedSkus(user.id),
+    productViews.getViewedSkus(user.id),
   ]);
   const frequent = selectFrequentPreview(topItems, dueForReorder);
   const excludedSkus = [...frequent, ...dueForReorder].map(({ sku }) => sku);

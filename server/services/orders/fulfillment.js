@@ -1,7 +1,7 @@
 // Queries for the operator, across all accounts.
 const fs = require('node:fs/promises');
 const { conflict } = require('../../utils/app-error');
-const { writeOrderLinesCsv } = require('../order-export');
+const { writeOrderLinesCsv } = require('./export');
 
 /** Returns the newest `limit` orders with `status`. */
 const listOrdersByStatus = (db, status, limit) =>

@@ -1,6 +1,6 @@
 const { pipeline } = require('node:stream/promises');
 const { stringify } = require('csv-stringify/sync');
-const { toTimestampRange } = require('./period');
+const { toTimestampRange } = require('../period');
 
 const ORDERS_PER_BATCH = 100;
 
