@@ -24,7 +24,8 @@ export default function PhotoViewfinder({ onPhoto, onChoosePhoto, onMountError }
 
   async function capturePhoto() {
     setIsCapturing(true);
-    impactAsync();
+    // A device without a vibration motor may reject the call.
+    impactAsync().catch(() => {});
     try {
       onPhoto(await camera.current.takePictureAsync({ quality: 0.9 }));
     } catch {
