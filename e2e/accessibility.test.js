@@ -1,4 +1,5 @@
 const { AxeBuilder } = require('@axe-core/playwright');
+const { setRandomPassword } = require('../server/test/support/accounts');
 const { createCardFormPath } = require('../server/test/support/cards');
 const { importProducts } = require('../server/test/support/catalog');
 const { listOrders } = require('../server/test/support/orders');
@@ -70,14 +71,10 @@ test('the card form has no serious axe violation @phone', async ({ keyway, page 
   expect(await findSeriousViolations(page)).toEqual([]);
 });
 
-test('an order is placed by keyboard alone @desktop', async ({
-  keyway,
-  page,
-  setRandomPassword,
-}) => {
+test('an order is placed by keyboard alone @desktop', async ({ keyway, page }) => {
   await importProducts(keyway, [PRODUCT]);
   const buyer = await keyway.addUser();
-  const password = await setRandomPassword(buyer);
+  const password = await setRandomPassword(keyway, buyer);
   await page.goto('/');
 
   await tabTo(page, getField(page, 'Email'));

@@ -1,3 +1,4 @@
+const { setRandomPassword } = require('../server/test/support/accounts');
 const { placeOrder } = require('../server/test/support/orders');
 const { expect, getButton, test } = require('./support/fixtures');
 const { submitForm } = require('./support/sign-in');
@@ -39,10 +40,9 @@ test('a product link opens a new tab on a modified click @desktop', async ({
 test('a link opened while signed out survives a reload of the sign-in screen @desktop', async ({
   keyway,
   page,
-  setRandomPassword,
 }) => {
   const buyer = await keyway.addUser();
-  const password = await setRandomPassword(buyer);
+  const password = await setRandomPassword(keyway, buyer);
   await page.goto('/quotes');
   await expect(page).toHaveURL('/sign-in');
   await page.reload();

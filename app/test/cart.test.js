@@ -1,9 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderApp, restartApp, server, setOnline } from './support/renderApp';
-
-function getServerCart() {
-  return server.state.carts.get(server.state.buyer.id);
-}
+import { getServerCart } from './support/serverCart';
 
 /** Opens the Cart screen with one line, and returns that line's quantity input. */
 async function openCart(sku, qty) {

@@ -1,10 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { renderApp, restartApp, server, setOnline } from './support/renderApp';
+import { getServerCart } from './support/serverCart';
 
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
-
-const getServerCart = () => server.state.carts.get(server.state.buyer.id);
 
 const getPlaceOrderButton = () => screen.getByLabelText('Place order');
 

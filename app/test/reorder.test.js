@@ -1,8 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { conflict } from '../../server/utils/app-error';
 import { renderApp, restartApp, server, setOnline } from './support/renderApp';
-
-const getServerCartLines = () => server.state.carts.get(server.state.buyer.id).lines;
+import { getServerCart } from './support/serverCart';
 
 function addPastOrder(sku, qty) {
   server.state.orders.push({
@@ -44,7 +43,7 @@ test('"Add all selected" adds only the selected rows, at their stepper quantitie
   fireEvent.press(await screen.findByLabelText('More of Cut-Off Wheel'));
   fireEvent.press(screen.getByLabelText('Select Cut-Off Wheel'));
   fireEvent.press(screen.getByLabelText('Add all selected'));
-  await waitFor(() => expect(getServerCartLines()).toMatchObject([{ sku: 'B200', qty: 36 }]));
+  await waitFor(() => expect(getServerCart().lines).toMatchObject([{ sku: 'B200', qty: 36 }]));
 });
 
 test('submit saves a note whose autosave has not run yet', async () => {

@@ -15,9 +15,9 @@ const {
 } = require('../api-stand-in/state');
 const { TEST_CARDS } = require('../card-gateway');
 
-/** Returns `request('METHOD /path', body)`, which resolves to the response body plus `status`. */
+/** Returns `sendRequest('METHOD /path', body)`, which resolves to the response body plus `status`. */
 function createClient(fetchResponse, baseUrl, token) {
-  return async function request(requestLine, body) {
+  return async function sendRequest(requestLine, body) {
     const [method, path] = requestLine.split(' ');
     const response = await fetchResponse(`${baseUrl}/api${path}`, {
       method,
@@ -32,22 +32,22 @@ function createClient(fetchResponse, baseUrl, token) {
   };
 }
 
-/** `signInBuyer()` resolves to `{ request, addDeclinedCard }` for a freshly seeded account. */
+/** `signInBuyer()` resolves to `{ sendRequest, addDeclinedCard }` for a freshly seeded account. */
 function defineContractTests(signInBuyer) {
   let request;
   let addDeclinedCard;
   beforeEach(async () => {
-    ({ request, addDeclinedCard } = await signInBuyer());
+    ({ sendRequest, addDeclinedCard } = await signInBuyer());
   });
 
   function addToCart(sku, qty, id = randomUUID()) {
-    return request('PUT /cart', { changes: [{ id, op: 'add', sku, qty }] });
+    return sendRequest('PUT /cart', { changes: [{ id, op: 'add', sku, qty }] });
   }
 
   async function orderOneLine(fields) {
     const { data: cart } = await addToCart('A100', 2);
     const cartFields = { cartVersion: cart.version, expectedTotalCents: cart.totalCents };
-    return request('POST /orders', {
+    return sendRequest('POST /orders', {
       ...cart.checkout,
       ...cartFields,
       payMethod: 'terms',
@@ -56,40 +56,40 @@ function defineContractTests(signInBuyer) {
   }
 
   test('GET /me returns the role', async () => {
-    assert.equal((await request('GET /me')).data.role, 'buyer');
+    assert.equal((await sendRequest('GET /me')).data.role, 'buyer');
   });
 
   test('an unknown email gets 401', async () => {
     const credentials = { email: 'unknown@example.com', password: 'not-a-password' };
-    assert.equal((await request('POST /auth/login', credentials)).status, 401);
+    assert.equal((await sendRequest('POST /auth/login', credentials)).status, 401);
   });
 
   test('a buyer gets 403 from PATCH /account', async () => {
-    assert.equal((await request('PATCH /account', { companyName: 'Other' })).status, 403);
+    assert.equal((await sendRequest('PATCH /account', { companyName: 'Other' })).status, 403);
   });
 
   test('GET /products matches by name', async () => {
-    const { data } = await request('GET /products?q=wrench');
+    const { data } = await sendRequest('GET /products?q=wrench');
     assert.deepEqual([data.total, data.items[0].sku], [1, 'C300']);
   });
 
   test('GET /products/:sku returns the discounted price', async () => {
-    const { data } = await request('GET /products/C300');
+    const { data } = await sendRequest('GET /products/C300');
     assert.deepEqual([data.listPrice, data.priceCents], [4000, 3000]);
   });
 
   test('GET /categories returns the top level', async () => {
-    const [{ name, level }] = (await request('GET /categories')).data.items;
+    const [{ name, level }] = (await sendRequest('GET /categories')).data.items;
     assert.deepEqual([name, level], ['Fasteners', 1]);
   });
 
   test('a known bin label returns its product and default quantity', async () => {
-    const { data } = await request('GET /bin-labels/BL-1042');
+    const { data } = await sendRequest('GET /bin-labels/BL-1042');
     assert.deepEqual([data.product.sku, data.defaultQty], ['A100', 6]);
   });
 
   test('an unknown bin label gets 404', async () => {
-    assert.equal((await request('GET /bin-labels/BL-0')).status, 404);
+    assert.equal((await sendRequest('GET /bin-labels/BL-0')).status, 404);
   });
 
   test('a repeated cart change is applied once', async () => {
@@ -105,27 +105,27 @@ function defineContractTests(signInBuyer) {
 
   test('PATCH /lists/:id renames a list and keeps its items', async () => {
     const list = { name: 'Spares', shared: false, items: [{ sku: 'A100', qty: 3 }] };
-    const { id } = (await request('POST /lists', list)).data;
-    const { data } = await request(`PATCH /lists/${id}`, { name: 'Line 2' });
+    const { id } = (await sendRequest('POST /lists', list)).data;
+    const { data } = await sendRequest(`PATCH /lists/${id}`, { name: 'Line 2' });
     assert.deepEqual([data.name, data.items[0].qty], ['Line 2', 3]);
   });
 
   test('a submitted quote gets 409 from PATCH', async () => {
-    const { id } = (await request('POST /quotes', { lines: [{ sku: 'A100', qty: 3 }] })).data;
-    await request(`POST /quotes/${id}/submit`, {});
-    assert.equal((await request(`PATCH /quotes/${id}`, { note: 'Late' })).status, 409);
+    const { id } = (await sendRequest('POST /quotes', { lines: [{ sku: 'A100', qty: 3 }] })).data;
+    await sendRequest(`POST /quotes/${id}/submit`, {});
+    assert.equal((await sendRequest(`PATCH /quotes/${id}`, { note: 'Late' })).status, 409);
   });
 
   test('converting a quote adds its lines at the quoted price', async () => {
-    const [{ id }] = (await request('GET /quotes?status=priced')).data.items;
-    await request(`POST /quotes/${id}/convert`, {});
-    const [{ qty, unitPriceCents }] = (await request('GET /cart')).data.lines;
+    const [{ id }] = (await sendRequest('GET /quotes?status=priced')).data.items;
+    await sendRequest(`POST /quotes/${id}/convert`, {});
+    const [{ qty, unitPriceCents }] = (await sendRequest('GET /cart')).data.lines;
     assert.deepEqual([qty, unitPriceCents], [100, 2000]);
   });
 
   test('an order on terms empties the cart', async () => {
     assert.equal((await orderOneLine()).data.status, 'placed');
-    assert.deepEqual((await request('GET /cart')).data.lines, []);
+    assert.deepEqual((await sendRequest('GET /cart')).data.lines, []);
   });
 
   test('an order with a stale cart version gets 409', async () => {
@@ -134,13 +134,13 @@ function defineContractTests(signInBuyer) {
 
   test('a declined card gets 402 and leaves the order pending_payment', async () => {
     assert.equal((await orderOneLine(await addDeclinedCard())).status, 402);
-    assert.equal((await request('GET /orders')).data.items[0].status, 'pending_payment');
+    assert.equal((await sendRequest('GET /orders')).data.items[0].status, 'pending_payment');
   });
 
   test('GET /frequent counts orders', async () => {
     await orderOneLine();
     await orderOneLine();
-    const [{ sku, count }] = (await request('GET /frequent')).data.items;
+    const [{ sku, count }] = (await sendRequest('GET /frequent')).data.items;
     assert.deepEqual([sku, count], ['A100', 2]);
   });
 }
@@ -149,7 +149,7 @@ describe('stand-in', () => {
   defineContractTests(async () => {
     const { state, fetch } = createApiStandIn();
     return {
-      request: createClient(fetch, 'http://keyway.test', getAccessToken(state, state.buyer.id)),
+      sendRequest: createClient(fetch, 'http://keyway.test', getAccessToken(state, state.buyer.id)),
       addDeclinedCard: async () => ({ payMethod: 'card' }),
     };
   });
@@ -173,7 +173,7 @@ describe('server', () => {
       priceCents: quotedPriceCents,
     });
     return {
-      request: createClient(fetch, keyway.url, buyer.token),
+      sendRequest: createClient(fetch, keyway.url, buyer.token),
       addDeclinedCard: () => addCard(keyway, buyer, TEST_CARDS.decline),
     };
   });

@@ -1,7 +1,6 @@
-const { randomUUID } = require('node:crypto');
 const { test: base, expect } = require('@playwright/test');
-const bcrypt = require('bcryptjs');
 const { startCardGateway } = require('../../dev/card-gateway');
+const { setRandomPassword } = require('../../server/test/support/accounts');
 const { startKeyway } = require('../../server/test/support/keyway');
 
 /** Locates visible text only, because inactive stack screens stay mounted but hidden. */
@@ -53,23 +52,12 @@ const test = base.extend({
     { auto: true },
   ],
 
-  /** Sets a random password on `user` and returns it. */
-  setRandomPassword: ({ keyway }, use) =>
-    use(async (user) => {
-      const password = randomUUID();
-      await keyway.db.run('UPDATE users SET password_hash = $2 WHERE id = $1', [
-        user.id,
-        await bcrypt.hash(password, 4),
-      ]);
-      return password;
-    }),
-
   /** `openAs(user, path, page?)` opens the app as someone who signed in on that device earlier. */
-  openAs: ({ page, setRandomPassword }, use) =>
+  openAs: ({ page, keyway }, use) =>
     use(async (user, path = '/', device = page) => {
       const credentials = {
         email: user.email,
-        password: await setRandomPassword(user),
+        password: await setRandomPassword(keyway, user),
         cookie: true,
       };
       const { data } = await (

@@ -2,10 +2,10 @@ const { deleteExpiredCodes } = require('../services/auth/codes');
 const { deleteExpiredSessions } = require('../services/auth/sessions');
 const { deleteExpiredRateLimits } = require('../services/rate-limits');
 
-async function run({ db }) {
+async function deleteExpiredCredentials({ db }) {
   await deleteExpiredSessions(db);
   await deleteExpiredCodes(db);
   await deleteExpiredRateLimits(db);
 }
 
-module.exports = { run, cron: '17 * * * *' };
+module.exports = { run: deleteExpiredCredentials, cron: '17 * * * *' };

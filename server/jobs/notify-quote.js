@@ -27,7 +27,7 @@ function buildDeclinedMail(quote) {
   };
 }
 
-async function run({ db, settings }, { quoteId }) {
+async function queueQuoteMail({ db, settings }, { quoteId }) {
   const buyer = await db.one(
     `SELECT u.email, u.account_id FROM quotes q JOIN users u ON u.id = q.created_by
      WHERE q.id = $1 AND u.notify_quotes AND u.removed_at IS NULL`,
@@ -48,4 +48,4 @@ async function run({ db, settings }, { quoteId }) {
   });
 }
 
-module.exports = { run };
+module.exports = { run: queueQuoteMail };

@@ -6,7 +6,7 @@ const { refundAttempt } = require('../services/payments/refunds');
  * and throws on failure, so the queue retries it within seconds. The scheduled run handles every
  * attempt, which limits the delay after a long outage to one minute.
  */
-async function run(dependencies, { attemptId } = {}) {
+async function settlePayments(dependencies, { attemptId } = {}) {
   if (!dependencies.gateway) return;
   for (const attempt of await listUnsettledAttempts(dependencies, attemptId)) {
     try {
@@ -21,4 +21,4 @@ async function run(dependencies, { attemptId } = {}) {
   }
 }
 
-module.exports = { run, cron: '* * * * *' };
+module.exports = { run: settlePayments, cron: '* * * * *' };

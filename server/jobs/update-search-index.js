@@ -1,5 +1,5 @@
 /** Rebuilds a search index that an earlier release wrote in another format. */
-async function run({ db }) {
+async function rebuildOutdatedIndex({ db }) {
   // An import or rebuild that is already running updates the format, so do not wait behind it.
   const { isIdle } = await db.one(
     "SELECT pg_try_advisory_xact_lock(hashtext('keyway catalog import')) AS is_idle",
@@ -9,4 +9,4 @@ async function run({ db }) {
   await publishSearchIndex(db);
 }
 
-module.exports = { run };
+module.exports = { run: rebuildOutdatedIndex };

@@ -24,17 +24,17 @@ const { keyway } = useKeywayWithGateway();
 let account;
 let otherAccount;
 
-const prepareFor = (user, route, home = account) =>
+const prepareUserRequest = (user, route, home = account) =>
   prepareRequest(route, { keyway, account: home, user });
 
 /** Sends the request that was prepared for `user` as `caller`. */
 async function sendPrepared(route, user, caller) {
-  return sendRequest(keyway, route, await prepareFor(user, route), caller);
+  return sendRequest(keyway, route, await prepareUserRequest(user, route), caller);
 }
 
 /** Sends the buyer's request as each non-member, then each member's own request. */
 async function callAsEveryone(route) {
-  const request = await prepareFor(account.buyer, route);
+  const request = await prepareUserRequest(account.buyer, route);
   const rowsBefore = await readAccountRows(keyway.db, account.id);
   const responses = {
     nobody: await sendRequest(keyway, route, request),
@@ -76,7 +76,7 @@ describe('access', () => {
 
     before(async () => {
       // This gives the account a record of every kind before the first route that lists them.
-      for (const route of PRIVATE_ROUTES) await prepareFor(account.buyer, route);
+      for (const route of PRIVATE_ROUTES) await prepareUserRequest(account.buyer, route);
       for (const route of PRIVATE_ROUTES) results.push(await callAsEveryone(route));
     });
 
@@ -129,8 +129,8 @@ describe('access', () => {
       for (const field of ['addressId', 'paymentMethodId']) {
         test(`${routeName} returns 404 for its ${field}`, async () => {
           const route = getRoute(routeName);
-          const foreignRequest = await prepareFor(account.buyer, route);
-          const request = await prepareFor(otherAccount.buyer, route, otherAccount);
+          const foreignRequest = await prepareUserRequest(account.buyer, route);
+          const request = await prepareUserRequest(otherAccount.buyer, route, otherAccount);
           request.body[field] = foreignRequest.body[field];
           const { status } = await sendRequest(keyway, route, request, otherAccount.buyer);
           assert.equal(status, 404);
@@ -195,8 +195,10 @@ describe('access', () => {
 
     test("an admin cannot pay with a buyer's card", async () => {
       const route = getRoute('POST /orders');
-      const request = await prepareFor(account.admin, route);
-      request.body.paymentMethodId = (await prepareFor(account.buyer, route)).body.paymentMethodId;
+      const request = await prepareUserRequest(account.admin, route);
+      request.body.paymentMethodId = (
+        await prepareUserRequest(account.buyer, route)
+      ).body.paymentMethodId;
       const { status } = await sendRequest(keyway, route, request, account.admin);
       assert.equal(status, 404);
     });

@@ -1,11 +1,11 @@
 const { encodeLabel } = require('@keyway/rules/label-snapshot');
-const { partKey } = require('@keyway/rules/part-number');
+const { partKey, toSingleMatch } = require('@keyway/rules/part-number');
 
 /** Matches `number` against SKUs only. */
 function lookUpNumber(state, number) {
   const product = state.products.get(partKey(number));
   if (!product) return { status: 'not_found', product: null, candidates: [] };
-  return { status: product.discontinued ? 'discontinued' : 'matched', product, candidates: [] };
+  return toSingleMatch(product);
 }
 
 function lookUpCode(state, code) {

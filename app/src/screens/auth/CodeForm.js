@@ -65,7 +65,7 @@ export default function CodeForm({ flow, defaultValues }) {
         title="Send a new code"
         variant="plain"
         loading={codeRequest.isPending}
-        onPress={codeRequest.send}
+        onPress={codeRequest.sendCode}
       />
     </>
   );

@@ -43,7 +43,7 @@ export default function PasswordSignIn() {
           size="sm"
           style={styles.resetButton}
           loading={passwordReset.isPending}
-          onPress={passwordReset.send}
+          onPress={passwordReset.sendCode}
         />
       </Column>
       {form.error && <Notice tone="error" message={form.error} />}
@@ -53,7 +53,7 @@ export default function PasswordSignIn() {
         icon="mail-outline"
         variant="outline"
         loading={magicLink.isPending}
-        onPress={magicLink.send}
+        onPress={magicLink.sendCode}
       />
       <Column gap="sm" style={styles.footer}>
         <Divider />

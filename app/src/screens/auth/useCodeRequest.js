@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { requestCode } from '../../services/signInCodes';
 
 /**
- * `send()` validates the `email` field of `form` and requests a code from the route at `path`.
+ * `sendCode()` validates the `email` field of `form` and requests a code from the route at `path`.
  * A failure is reported in `form.error`.
  */
 export default function useCodeRequest(form, path, onSent) {
@@ -12,11 +12,11 @@ export default function useCodeRequest(form, path, onSent) {
     onError: (error) => form.setError('root.save', { message: error.message }),
   });
 
-  async function send() {
+  async function sendCode() {
     form.clearErrors();
     const isEmailValid = await form.trigger('email', { shouldFocus: true });
     if (isEmailValid) mutate(form.getValues('email'));
   }
 
-  return { send, isPending };
+  return { sendCode, isPending };
 }
