@@ -34,7 +34,7 @@ function createClient(fetchResponse, baseUrl, token) {
 
 /** `signInBuyer()` resolves to `{ sendRequest, addDeclinedCard }` for a freshly seeded account. */
 function defineContractTests(signInBuyer) {
-  let request;
+  let sendRequest;
   let addDeclinedCard;
   beforeEach(async () => {
     ({ sendRequest, addDeclinedCard } = await signInBuyer());
