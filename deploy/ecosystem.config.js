@@ -6,6 +6,8 @@ module.exports = {
       // A symbolic link to the active release, so that `pm2 reload` picks up a new one.
       cwd: '/srv/keyway/current',
       script: 'server/server.js',
+      // As in `npm start`. With the default limit, V8 lets the heap grow to four times its live size.
+      node_args: ['--max-old-space-size=1024'],
       exec_mode: 'cluster',
       instances: 2,
       env: { NODE_ENV: 'production' },
