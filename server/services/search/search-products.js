@@ -26,7 +26,7 @@ function selectOrdering({ q, sort }) {
 /** Reports how the query was changed. `droppedWords` are those that product `firstId` lacks. */
 function describeInterpretation({ corrections, correctedQuery, isNearest, clauses }, firstId) {
   const droppedClauses =
-    isNearest && firstId ? clauses.filter((clause) => !clause.relaxedMatches.has(firstId)) : [];
+    isNearest && firstId ? clauses.filter((clause) => !clause.matches.has(firstId)) : [];
   const droppedWords = droppedClauses.map((clause) => clause.token.text);
   return { corrections, correctedQuery, droppedWords, isNearest };
 }
