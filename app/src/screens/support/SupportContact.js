@@ -1,6 +1,7 @@
 import { openURL } from 'expo-linking';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Card from '../../components/Card';
+import Column from '../../components/Column';
 import MenuRow from '../../components/MenuRow';
 import QueryState from '../../components/QueryState';
 import useApiQuery from '../../hooks/useApiQuery';
@@ -45,7 +46,7 @@ export default function SupportContact({ children }) {
   return (
     <>
       <QueryState query={query}>{(contact) => <ContactCard {...contact} />}</QueryState>
-      {children && <View style={query.isLoading && styles.hidden}>{children}</View>}
+      {children && <Column style={query.isLoading && styles.hidden}>{children}</Column>}
     </>
   );
 }
