@@ -170,3 +170,21 @@ test('a discontinued product offers its replacement instead of Add to cart @desk
   await expect(getButton(page, 'Add Digital Tachometer to cart')).toBeVisible();
   await expect(getButton(page, 'Add to cart')).toHaveCount(0);
 });
+
+test('a product is recorded as viewed when opened, not when prefetched @desktop', async ({
+  keyway,
+  openAs,
+  page,
+}) => {
+  const user = await keyway.addUser();
+  await openAs(user, '/search?q=agitator');
+
+  const prefetchResponse = page.waitForResponse('**/api/products/RP1');
+  await getLink(page, 'SKU RP1').dragTo(getTitle(page));
+  await prefetchResponse;
+  await getLink(page, 'SKU RP2').click();
+
+  const readViews = () =>
+    keyway.db.one('SELECT skus FROM recent_views WHERE user_id = $1', [user.id]);
+  await expect.poll(readViews).toEqual({ skus: ['RP2'] });
+});
