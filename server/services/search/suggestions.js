@@ -1,4 +1,4 @@
-const { countByCategory, listTopCategories, toCategoryValue } = require('./query/facets');
+const { toCategoryValue } = require('./query/facets');
 const { suggestPhrases } = require('./query/phrases');
 const { listRecentSearches } = require('./recent-searches');
 const { executeSearch } = require('./search-products');
@@ -7,8 +7,8 @@ const { normalizeText, tokenize } = require('./text/tokenize');
 const MAX_CATEGORIES = 3;
 const MAX_PRODUCTS = 5;
 
-/** Returns the largest categories with a word that starts with `query`, then those of `results`. */
-function suggestCategories(reader, query, results) {
+/** Returns the largest categories with a word that starts with `query`, then those of `products`. */
+function suggestCategories(reader, query, products) {
   const { categories } = reader.snapshot;
   const namedCategories = [...categories.values()]
     .filter(
@@ -16,10 +16,10 @@ function suggestCategories(reader, query, results) {
         productCount > 0 && ` ${name.toLowerCase()}`.includes(` ${query}`),
     )
     .sort((a, b) => b.productCount - a.productCount);
-  const resultCategories = listTopCategories(categories, countByCategory(reader, results)).map(
-    ({ id }) => categories.get(Number(id)),
-  );
-  return [...new Set([...namedCategories, ...resultCategories])]
+  const productCategories = products
+    .map((product) => categories.get(Number(product.categoryId)))
+    .filter(Boolean);
+  return [...new Set([...namedCategories, ...productCategories])]
     .slice(0, MAX_CATEGORIES)
     .map((category) => toCategoryValue(category, category.productCount));
 }
@@ -35,13 +35,17 @@ async function suggestFromCatalog(reader, accountId, q) {
   const query = normalizeText(q);
   const phrases = await suggestPhrases(reader, query);
   const usesCompletion = phrases.length > 0 && hasPartialWord(reader.snapshot.dictionary, query);
-  const { page, results } = await executeSearch(reader, accountId, {
+  const { page } = await executeSearch(reader, accountId, {
     q: usesCompletion ? phrases[0] : q,
     limit: MAX_PRODUCTS,
   });
   const { correctedQuery, isNearest } = page.interpretation;
   if (phrases.length === 0 && correctedQuery && !isNearest) phrases.push(correctedQuery);
-  return { phrases, categories: suggestCategories(reader, query, results), products: page.items };
+  return {
+    phrases,
+    categories: suggestCategories(reader, query, page.items),
+    products: page.items,
+  };
 }
 
 /** Returns `{ recent, phrases, categories, products }` for the partly typed query `q`. */

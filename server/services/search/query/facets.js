@@ -84,4 +84,4 @@ async function buildFacets(reader, { matches, filters, results }, criteria) {
   };
 }
 
-module.exports = { buildFacets, countByBrand, countByCategory, listTopCategories, toCategoryValue };
+module.exports = { buildFacets, countByBrand, toCategoryValue };

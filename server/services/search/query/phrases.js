@@ -6,7 +6,7 @@ const { evaluateQuery, intersectClauses } = require('./clauses');
 const MAX_PHRASES = 6;
 const MAX_COMPLETED_WORDS = 4;
 /** Bounds the postings that are loaded to check completions against the preceding words. */
-const MAX_CHECKED_COMPLETIONS = 12;
+const MAX_CHECKED_COMPLETIONS = 8;
 
 /** Returns the most frequent `entries` in which a word starts with `prefix`, leading matches first. */
 function findCompletions(entries, prefix) {
@@ -53,7 +53,7 @@ async function suggestPhrases(reader, query) {
   for (let wordCount = maxWordCount; wordCount > 0 && suggestions.size === 0; wordCount -= 1) {
     for (const text of await completeLastWords(phrases, wordCount)) suggestions.add(text);
   }
-  if (suggestions.size < MAX_PHRASES) {
+  if (suggestions.size === 0 || queryWords.length === 1) {
     for (const text of await completeLastWords(words, 1)) suggestions.add(text);
   }
   return [...suggestions].slice(0, MAX_PHRASES);
