@@ -5,7 +5,7 @@ module.exports = async function createVision({ settings, log, db }) {
   const vision = await createVisionEngine({ settings });
   log.info(`Photo search uses ${vision.encoder.name}.`);
   if (!vision.encoder.modelPath) {
-    log.info('For better matches, run "npm run admin -- fetch-model" and restart.');
+    log.info('For better matches, install the model: npm run admin -- fetch-model explains how.');
   }
 
   // A newly installed model has no vectors yet.
