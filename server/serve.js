@@ -1,6 +1,6 @@
 const { once } = require('node:events');
-const http = require('node:http');
 const { createApp } = require('./app');
+const { createHttpServer } = require('./config/http-server');
 const { startJobs } = require('./config/jobs');
 
 // Longer than a proxy's usual 60 s, so that the proxy is the side that closes an idle connection.
@@ -21,7 +21,7 @@ async function closeHttpServer(server) {
 async function startServing(dependencies) {
   const { port, host } = dependencies.settings;
   const app = createApp(dependencies);
-  const server = http.createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
+  const server = createHttpServer(app, { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS });
   await once(server.listen(port, host), 'listening');
   const jobs = await startJobs(dependencies);
 
