@@ -8,7 +8,7 @@ const {
 const { inQuery, validate } = require('../middleware/validate');
 const { MAX_LABELS_PER_ACCOUNT } = require('../services/bin-labels/labels');
 const { findBinLabels, listBinLabels } = require('../services/bin-labels/queries');
-const { renderLabelSheets } = require('../services/bin-labels/sheet');
+const { createSheetRenderer } = require('../services/bin-labels/sheet-renderer');
 const { AppError } = require('../utils/app-error');
 const { filteredPageForm } = require('../utils/filtered-page');
 
@@ -31,11 +31,12 @@ async function selectLabels(db, accountId, { code, q }) {
 
 module.exports = function createBinLabelSheetRouter({ db }) {
   const router = express.Router();
+  const renderSheets = createSheetRenderer();
 
   router.get('/', validate(inQuery(sheetQueryForm)), async (req, res) => {
     const labels = await selectLabels(db, req.user.accountId, req.input);
     if (labels.length === 0) throw new AppError(404, 'not_found', 'There are no labels to print.');
-    const pdf = await renderLabelSheets(labels, Number(req.input.start ?? 1));
+    const pdf = await renderSheets(labels, Number(req.input.start ?? 1));
     res.attachment('bin-labels.pdf').send(pdf);
   });
 

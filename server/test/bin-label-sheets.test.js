@@ -3,6 +3,7 @@ const fs = require('node:fs');
 const { test } = require('node:test');
 const { PDFiumLibrary } = require('@hyzyla/pdfium');
 const { prepareZXingModule, readBarcodes } = require('zxing-wasm/reader');
+const { MAX_IN_PROCESS_LABELS } = require('../services/bin-labels/sheet-renderer');
 const { addBinLabel, uploadCsv } = require('./support/crib');
 const { useKeyway } = require('./support/use-keyway');
 
@@ -13,12 +14,12 @@ const wasmBinary = fs.readFileSync(require.resolve('zxing-wasm/reader/zxing_read
 prepareZXingModule({ overrides: { wasmBinary } });
 
 /** Downloads a sheet, rasterizes it at 300 dpi, and returns each page's text and decoded barcodes. */
-async function readSheetPages(user, query = '') {
+async function readSheetPages(user, query = '', firstPageIndex = 0) {
   const response = await user.get(`/bin-label-sheets${query}`).responseType('blob').expect(200);
   const library = await PDFiumLibrary.init();
   const document = await library.loadDocument(response.body);
   const pages = [];
-  for (const page of document.pages()) {
+  for (const page of [...document.pages()].slice(firstPageIndex)) {
     const text = page.getText();
     const image = await page.render({ scale: PIXELS_PER_POINT, render: 'bitmap' });
     const options = { formats: ['Code128', 'QRCode'], tryRotate: false, tryInvert: false };
@@ -40,6 +41,20 @@ test('31 labels fill two sheets, and every barcode decodes to its code', async (
 
   const pages = await readSheetPages(admin);
   assert.deepEqual(pages.map(listCodes), [codes.slice(0, 30), codes.slice(30)]);
+});
+
+test('a PDF from the child process is complete', async () => {
+  const admin = await keyway.addUser({ role: 'admin' });
+  const { sku } = await keyway.addProduct();
+  const codes = Array.from(
+    { length: MAX_IN_PROCESS_LABELS + 1 },
+    (_, index) => `BL-${1001 + index}`,
+  );
+  const rows = codes.map((code) => `${code},${sku},6`);
+  await uploadCsv(admin, '/bin-labels/import', ['Code,SKU,Qty', ...rows]).expect(200);
+
+  const [lastPage] = await readSheetPages(admin, '?start=2', -1);
+  assert.deepEqual(listCodes(lastPage), codes.slice(-2));
 });
 
 test('codes of up to 40 characters decode', async () => {
