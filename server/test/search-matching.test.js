@@ -53,6 +53,7 @@ describe('GET /products', () => {
     ['a misspelling', ['scerwdriver', 'screwdrver', 'sloted'], ['KW-DRIVER']],
     ['a split word', ['screw driver'], ['KW-DRIVER']],
     ['joined words', ['ballbearing'], ['KW-BEARING']],
+    ['joined words with a misspelling', ['ballbaering', 'ballnbearing'], ['KW-BEARING']],
     ['the start of a word', ['ball bear', 'ball beari'], ['KW-BEARING']],
     ['a brand', ['aquilon valve'], ['KW-HALF']],
     ['a spec value', ['cushioned'], ['KW-DRIVER']],

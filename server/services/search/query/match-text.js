@@ -1,5 +1,6 @@
 const { evaluateQuery, intersectClauses } = require('./clauses');
 const { applyCorrections, findCorrections } = require('./corrections');
+const { selectLeadingIds } = require('./diversity');
 const { findNearestProducts } = require('./nearest');
 const { selectTopProducts } = require('./ranking');
 const { MAX_ANALYZED_PRODUCTS } = require('./scoped-postings');
@@ -33,28 +34,24 @@ function relaxClauses(reader, clauses) {
   return matches.isEmpty ? findNearestProducts(reader, clauses) : matches;
 }
 
-/** Returns `matches` and the best of the other `candidates`, up to `size` products in total. */
-function extendMatches(reader, matches, candidates, { signals, size }) {
-  const { sets } = reader;
-  const entries = selectTopProducts(reader, sets.subtractSet(candidates, matches), {
-    ordering: 'relevance',
-    signals,
-    limit: size - matches.size,
-  });
-  return sets.unionSets([matches, sets.createSet(entries.map(({ id }) => id))]);
-}
-
 /** Returns `{ matches, signals }`, with `matches` extended by the best partial matches. */
 async function padWithPartialMatches(reader, matches, clauses) {
-  const shortlist = extendMatches(reader, matches, findNearestProducts(reader, clauses), {
-    signals: listClauseSignals(clauses),
-    size: MAX_ANALYZED_PRODUCTS,
+  const { sets, snapshot } = reader;
+  const rankProducts = (products, signals) =>
+    selectTopProducts(reader, products, {
+      ordering: 'relevance',
+      signals,
+      limit: MAX_ANALYZED_PRODUCTS - matches.size,
+    });
+  const candidates = sets.subtractSet(findNearestProducts(reader, clauses), matches);
+  const shortlistEntries = rankProducts(candidates, listClauseSignals(clauses));
+  const shortlist = sets.createSet(shortlistEntries.map(({ id }) => id));
+  const signals = await loadSignals(reader, clauses, sets.unionSets([matches, shortlist]));
+  const paddingIds = selectLeadingIds(snapshot, rankProducts(shortlist, signals), {
+    clauses,
+    limit: MIN_RESULT_COUNT - matches.size,
   });
-  const signals = await loadSignals(reader, clauses, shortlist);
-  return {
-    matches: extendMatches(reader, matches, shortlist, { signals, size: MIN_RESULT_COUNT }),
-    signals,
-  };
+  return { matches: sets.unionSets([matches, sets.createSet(paddingIds)]), signals };
 }
 
 /**

@@ -71,10 +71,24 @@ function* scanCoveredIds(reader, candidates, signals, minCoverage) {
     yield selectIdsByScore(scan, minCoverage);
 }
 
+/** True for a whole number that is not written as a size. It can be a count or a model number. */
+function isPlainInteger({ kind, term, unit, isDimension }) {
+  return kind === 'number' && !unit && !isDimension && Number.isInteger(Number(term));
+}
+
 /**
- * Returns the products with at least MIN_COVERAGE_RATIO of the best coverage of `clauses`.
- * Each has every number that the best product has, so no other size is offered beside a right one.
+ * Returns the matches of each number that product `bestId` has, so that no other size is offered
+ * beside a right one. If it is itself a partial match, its plain integers may match by chance.
  */
+function listRequiredNumberMatches(signals, bestId) {
+  const matchedSignals = signals.filter(({ matches }) => matches.has(bestId));
+  const isFullMatch = matchedSignals.length === signals.length;
+  return matchedSignals
+    .filter(({ token }) => token.kind !== 'word' && (isFullMatch || !isPlainInteger(token)))
+    .map((signal) => signal.matches);
+}
+
+/** Returns the products with at least MIN_COVERAGE_RATIO of the best coverage of `clauses`. */
 function findNearestProducts(reader, clauses) {
   const signals = clauses
     .filter((clause) => !clause.relaxedMatches.isEmpty)
@@ -84,9 +98,7 @@ function findNearestProducts(reader, clauses) {
 
   const best = findBestProduct(reader, signals);
   const minCoverage = best.coverage * (best.count >= SUFFICIENT_COUNT ? 1 : MIN_COVERAGE_RATIO);
-  const numberMatches = signals
-    .filter(({ token, matches }) => token.kind !== 'word' && matches.has(best.id))
-    .map((signal) => signal.matches);
+  const numberMatches = listRequiredNumberMatches(signals, best.id);
   const scope = reader.sets.intersectSets([reader.snapshot.onSale, ...numberMatches]);
   const scopedSignals = signals.map(({ matches, weight }) => ({
     matches: reader.sets.intersectSets([scope, matches]),

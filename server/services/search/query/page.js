@@ -26,7 +26,9 @@ async function selectPage(reader, results, match, { ordering, after, limit }) {
     limit: entryCount,
   });
 
-  const leadingIds = hasLeadingIds ? selectLeadingIds(reader.snapshot, entries, limit) : [];
+  const leadingIds = hasLeadingIds
+    ? selectLeadingIds(reader.snapshot, entries, { clauses: match.clauses, limit })
+    : [];
   const rankedEntries = entries
     .filter(({ id }) => !leadingIds.includes(id))
     .slice(0, limit - leadingIds.length);

@@ -1,17 +1,24 @@
 // Relevance is the sum of the weights of the signals that a product matches, less a penalty for the
 // length of its name. Weights are integers, so that a cursor can hold a score exactly.
-const { toDimensionKey, toHeadKey, toPairKey, toSecondaryKey } = require('../storage/keys');
+const {
+  toDimensionKey,
+  toHeadKey,
+  toPairKey,
+  toSecondaryKey,
+  toTermKey,
+} = require('../storage/keys');
 const { loadScopedPostings } = require('./scoped-postings');
 
 const BASE_CLAUSE_WEIGHT = 400;
 const RARITY_WEIGHT = 100;
 const HEAD_CLAUSE_FACTOR = 1.2;
-const NUMBER_CLAUSE_FACTOR = 0.8;
 
 /** The share of a clause's weight that a fallback alternative earns. */
-const FALLBACK_SHARE = 0.7;
+const FALLBACK_SHARE = 0.6;
 const UNREQUESTED_QUALIFIER_WEIGHT = -100;
 const EXACT_FORM_WEIGHT = 200;
+/** Ranks the word as typed above its synonyms and its joined or split forms. */
+const LITERAL_WORD_WEIGHT = 100;
 const SECONDARY_FIELD_WEIGHT = -150;
 const ADJACENT_PAIR_WEIGHT = 150;
 const DIMENSION_WEIGHT = 100;
@@ -23,7 +30,6 @@ function calculateClauseWeight(clause, productCount) {
   const rarity = Math.log(1 + productCount / (1 + clause.relaxedMatches.size));
   let weight = BASE_CLAUSE_WEIGHT + RARITY_WEIGHT * rarity;
   if (clause.isHead) weight *= HEAD_CLAUSE_FACTOR;
-  if (clause.token.kind === 'number') weight *= NUMBER_CLAUSE_FACTOR;
   return Math.round(weight);
 }
 
@@ -62,6 +68,7 @@ function listPostingSignals(dictionary, clause, nextClause) {
     },
   ];
   if (token.kind === 'word') {
+    signals.push({ keys: [toTermKey(token.term)], weight: LITERAL_WORD_WEIGHT });
     signals.push({
       keys: lastTerms.map(toHeadKey),
       weight: isHead ? SAME_HEAD_WEIGHT : OTHER_HEAD_WEIGHT,

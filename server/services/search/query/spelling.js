@@ -14,11 +14,15 @@ const COST_WEIGHT = 7;
 const SPLIT_COST = 0.8;
 const COMPLETION_COST = 1;
 const FIRST_LETTER_COST = 0.25;
+/** Inexact splits take several scans of the vocabulary, so a candidate this close skips them. */
+const MAX_CLOSE_COST = 1.25;
+const MIN_INEXACT_PART_CHARS = 4;
+const INEXACT_PART_LIMITS = { maxCost: 1, minProductCount: 1 };
 const ASSUMED_SHORTHAND_COUNT = 20;
 
 function getMaxEditCost(word) {
   if (word.length <= 4) return 1.1;
-  if (word.length <= 6) return 1.7;
+  if (word.length <= 5) return 1.7;
   return word.length <= 8 ? 2 : 2.6;
 }
 
@@ -61,7 +65,8 @@ function findSimilarShorthands({ shorthands }, word) {
 
 function getPartCount(dictionary, part) {
   const productCount = dictionary.countsByTerm.get(toSingular(part)) ?? 0;
-  const isKnown = dictionary.shorthands.has(part) || ['and', 'for', 'with'].includes(part);
+  const isKnown =
+    dictionary.shorthands.has(part) || ['and', 'for', 'with', 'without'].includes(part);
   return isKnown ? Math.max(productCount, ASSUMED_SHORTHAND_COUNT) : productCount;
 }
 
@@ -87,6 +92,32 @@ function findSplits(dictionary, word) {
   }));
 }
 
+/** Returns the splits of `word` into a known word and a misspelled one: "ballvavle". */
+function findInexactSplits(dictionary, word) {
+  const listSpellings = (part) => {
+    const productCount = getPartCount(dictionary, part);
+    if (productCount > 0) return [{ text: part, productCount, cost: 0 }];
+    return findSimilarWords(dictionary, part, INEXACT_PART_LIMITS);
+  };
+  const candidates = [];
+  const maxLength = word.length - MIN_INEXACT_PART_CHARS;
+  for (let length = MIN_INEXACT_PART_CHARS; length <= maxLength; length += 1) {
+    const parts = [word.slice(0, length), word.slice(length)];
+    if (parts.every((part) => getPartCount(dictionary, part) === 0)) continue;
+    const [firstSpellings, secondSpellings] = parts.map(listSpellings);
+    for (const first of firstSpellings) {
+      for (const second of secondSpellings) {
+        candidates.push({
+          text: `${first.text} ${second.text}`,
+          productCount: Math.min(first.productCount, second.productCount),
+          cost: SPLIT_COST + first.cost + second.cost,
+        });
+      }
+    }
+  }
+  return candidates;
+}
+
 /** A candidate is more probable if more products contain it and its edit `cost` is lower. */
 const scoreCandidate = ({ productCount, cost }) => Math.log(productCount) - COST_WEIGHT * cost;
 
@@ -101,6 +132,10 @@ function findSpellingCandidates(dictionary, word, limits) {
     ...findSimilarShorthands(dictionary, word),
     ...findSplits(dictionary, word),
   ];
+  const hasCloseCandidate = candidates.some(({ cost }) => cost <= MAX_CLOSE_COST);
+  if (!hasCloseCandidate && limits.maxCost > MAX_CLOSE_COST) {
+    candidates.push(...findInexactSplits(dictionary, word));
+  }
   return candidates
     .filter((candidate) => toSingular(candidate.text) !== toSingular(word))
     .filter(

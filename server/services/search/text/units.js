@@ -62,7 +62,10 @@ function readUnit(text, index) {
   return { unit: UNIT_BY_SPELLING.get(match[1]), spelling: match[1], end: UNIT_PATTERN.lastIndex };
 }
 
+/** Returns the canonical symbol of the unit that is spelled `text`, or undefined. */
+const findUnit = (text) => UNIT_BY_SPELLING.get(text);
+
 /** The spellings that are long enough for a misspelling of them to be recognized. */
 const UNIT_WORDS = [...UNIT_BY_SPELLING.keys()].filter((spelling) => /^[a-z]{4,}$/.test(spelling));
 
-module.exports = { IMPLICIT_UNITS, UNIT_WORDS, readUnit };
+module.exports = { IMPLICIT_UNITS, UNIT_WORDS, findUnit, readUnit };

@@ -15,6 +15,9 @@ const IRREGULAR_SINGULARS = new Map(
   }),
 );
 
+const DERIVATIONAL_SUFFIX = /(at(e|ed|ing|ion|or)|[ai]ble|[ae]nt|[eo]r|al|ic|ical|ion|ive|ment|y)$/;
+const MIN_ROOT_CHARS = 4;
+
 /** Returns the singular of lowercase `word`. Words are indexed and queried in this form. */
 function toSingular(word) {
   const irregular = IRREGULAR_SINGULARS.get(word);
@@ -39,4 +42,22 @@ function toStem(term) {
   return stem.length >= 3 && /[aeiouy]/.test(stem) ? stem : term;
 }
 
-module.exports = { toSingular, toStem };
+/** Returns the stem of `term` without a derivational suffix: "adjust" for "adjustable". */
+function toRoot(term) {
+  const root = toStem(term.replace(DERIVATIONAL_SUFFIX, ''));
+  return root.length >= MIN_ROOT_CHARS ? root : toStem(term);
+}
+
+/**
+ * True if the two terms share a root ("adjuster", "adjustable") or one extends the other ("coax",
+ * "coaxial"). False for inflections, and for opposites in "-less" ("cord", "cordless").
+ */
+function isDerivedForm(term, otherTerm) {
+  if (toStem(term) === toStem(otherTerm)) return false;
+  if (term.endsWith('less') !== otherTerm.endsWith('less')) return false;
+  return (
+    otherTerm.startsWith(term) || term.startsWith(otherTerm) || toRoot(term) === toRoot(otherTerm)
+  );
+}
+
+module.exports = { isDerivedForm, toSingular, toStem };
