@@ -60,6 +60,7 @@ describe('GET /products relevance', () => {
   const nearestCases = [
     ['falls back from a foot mark to inches', "48' level", 'KW-LONG-LEVEL'],
     ['falls back to a word with the same root', 'lockable cabinet', 'KW-LOCKING'],
+    ['drops a corrected word before a typed word', 'strut orbitl', 'KW-STRUT'],
     ['does not fall back to an opposite in -less', 'corded sander', 'KW-SANDER'],
   ];
   for (const [title, q, expectedFirstSku] of nearestCases) {

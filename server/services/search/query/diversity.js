@@ -6,7 +6,7 @@ const { SEGMENT_SIZE, getSegment } = require('../storage/format');
 const DIVERSITY_POOL_SIZE = 120;
 const MAX_LEADING_PRODUCTS = 10;
 const REPEATED_LINE_PENALTY = 250;
-const REPEATED_OMISSION_PENALTY = 100;
+const REPEATED_OMISSION_PENALTY = 60;
 
 function incrementCount(counts, key) {
   const count = (counts.get(key) ?? 0) + 1;

@@ -69,7 +69,9 @@ async function matchText(reader, query, options) {
   const evaluation = await evaluateWithCorrections(reader, query, options);
   const clauses = evaluation.clauses.map((clause, index) => ({
     ...clause,
-    weight: clauseWeights?.[index] ?? calculateClauseWeight(clause, reader.snapshot.onSale.size),
+    weight:
+      clauseWeights?.[index] ??
+      calculateClauseWeight(clause, reader.snapshot.onSale.size, evaluation.corrections),
   }));
 
   const isNearest = evaluation.fullMatches.isEmpty && canRelax;

@@ -10,8 +10,10 @@ const {
 const { loadScopedPostings } = require('./scoped-postings');
 
 const BASE_CLAUSE_WEIGHT = 400;
-const RARITY_WEIGHT = 100;
+const RARITY_WEIGHT = 80;
 const HEAD_CLAUSE_FACTOR = 1.2;
+/** A correction can be wrong, so a partial match drops it before a word that was typed. */
+const CORRECTED_CLAUSE_FACTOR = 0.7;
 
 /** The share of a clause's weight that a fallback alternative earns. */
 const FALLBACK_SHARE = 0.6;
@@ -25,11 +27,16 @@ const DIMENSION_WEIGHT = 100;
 const SAME_HEAD_WEIGHT = 250;
 const OTHER_HEAD_WEIGHT = 80;
 
-/** Returns the weight of `clause`, which grows with its inverse document frequency. */
-function calculateClauseWeight(clause, productCount) {
+/**
+ * Returns the weight of `clause`, which grows with its inverse document frequency. `corrections`
+ * holds `{ from, to }` for each corrected word of the query.
+ */
+function calculateClauseWeight(clause, productCount, corrections) {
   const rarity = Math.log(1 + productCount / (1 + clause.relaxedMatches.size));
   let weight = BASE_CLAUSE_WEIGHT + RARITY_WEIGHT * rarity;
   if (clause.isHead) weight *= HEAD_CLAUSE_FACTOR;
+  const isCorrected = corrections.some(({ to }) => to === clause.token.text);
+  if (isCorrected) weight *= CORRECTED_CLAUSE_FACTOR;
   return Math.round(weight);
 }
 
