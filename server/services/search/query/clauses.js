@@ -32,6 +32,12 @@ function buildClauses(dictionary, query) {
   return clauses;
 }
 
+/** Returns the products that have the word `token` itself, from its evaluated `alternatives`. */
+function getLiteralMatches(token, alternatives) {
+  if (token.kind !== 'word') return EMPTY_SET;
+  return alternatives.find(({ terms }) => terms.join(' ') === token.term)?.matches ?? EMPTY_SET;
+}
+
 function evaluateClause(reader, clause, embeddedNumbers) {
   const alternatives = clause.alternatives
     .map((alternative) => ({
@@ -50,12 +56,14 @@ function evaluateClause(reader, clause, embeddedNumbers) {
   const exactMatches = reader.sets.unionSets([...selectMatches('exact'), ...numberMatches]);
   const matches = reader.sets.unionSets([exactMatches, ...selectMatches('variant')]);
   const relaxedMatches = reader.sets.unionSets([matches, ...selectMatches('fallback')]);
-  return { ...clause, alternatives, exactMatches, matches, relaxedMatches };
+  const literalMatches = getLiteralMatches(clause.token, alternatives);
+  return { ...clause, alternatives, literalMatches, exactMatches, matches, relaxedMatches };
 }
 
 /**
- * Returns the clauses of normalized `query` with three nested sets: `exactMatches`, `matches` and
- * `relaxedMatches`. `matchesByPartNumber` maps words of `query` to the products with that part number.
+ * Returns the clauses of normalized `query` with four nested sets: `literalMatches`, `exactMatches`,
+ * `matches` and `relaxedMatches`. `matchesByPartNumber` maps words of `query` to the products with
+ * that part number.
  */
 async function evaluateQuery(reader, query, matchesByPartNumber = new Map()) {
   const clauses = buildClauses(reader.snapshot.dictionary, query);

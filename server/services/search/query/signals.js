@@ -1,19 +1,11 @@
 // Relevance is the sum of the weights of the signals that a product matches, less a penalty for the
 // length of its name. Weights are integers, so that a cursor can hold a score exactly.
-const {
-  toDimensionKey,
-  toHeadKey,
-  toPairKey,
-  toSecondaryKey,
-  toTermKey,
-} = require('../storage/keys');
+const { toDimensionKey, toHeadKey, toPairKey, toSecondaryKey } = require('../storage/keys');
 const { loadScopedPostings } = require('./scoped-postings');
 
 const BASE_CLAUSE_WEIGHT = 400;
 const RARITY_WEIGHT = 80;
 const HEAD_CLAUSE_FACTOR = 1.2;
-/** A correction can be wrong, so a partial match drops it before a word that was typed. */
-const CORRECTED_CLAUSE_FACTOR = 0.7;
 
 /** The share of a clause's weight that a fallback alternative earns. */
 const FALLBACK_SHARE = 0.6;
@@ -27,16 +19,11 @@ const DIMENSION_WEIGHT = 100;
 const SAME_HEAD_WEIGHT = 250;
 const OTHER_HEAD_WEIGHT = 80;
 
-/**
- * Returns the weight of `clause`, which grows with its inverse document frequency. `corrections`
- * holds `{ from, to }` for each corrected word of the query.
- */
-function calculateClauseWeight(clause, productCount, corrections) {
+/** Returns the weight of `clause`, which grows with its inverse document frequency. */
+function calculateClauseWeight(clause, productCount) {
   const rarity = Math.log(1 + productCount / (1 + clause.relaxedMatches.size));
   let weight = BASE_CLAUSE_WEIGHT + RARITY_WEIGHT * rarity;
   if (clause.isHead) weight *= HEAD_CLAUSE_FACTOR;
-  const isCorrected = corrections.some(({ to }) => to === clause.token.text);
-  if (isCorrected) weight *= CORRECTED_CLAUSE_FACTOR;
   return Math.round(weight);
 }
 
@@ -75,7 +62,6 @@ function listPostingSignals(dictionary, clause, nextClause) {
     },
   ];
   if (token.kind === 'word') {
-    signals.push({ keys: [toTermKey(token.term)], weight: LITERAL_WORD_WEIGHT });
     signals.push({
       keys: lastTerms.map(toHeadKey),
       weight: isHead ? SAME_HEAD_WEIGHT : OTHER_HEAD_WEIGHT,
@@ -92,10 +78,11 @@ function listPostingSignals(dictionary, clause, nextClause) {
 
 /** Returns the signals for how well a product satisfies each of the weighted `clauses`. */
 function listClauseSignals(clauses) {
-  return clauses.flatMap(({ relaxedMatches, matches, exactMatches, weight }) => [
+  return clauses.flatMap(({ relaxedMatches, matches, exactMatches, literalMatches, weight }) => [
     { matches: relaxedMatches, weight: Math.round(weight * FALLBACK_SHARE) },
     { matches, weight: Math.round(weight * (1 - FALLBACK_SHARE)) },
     { matches: exactMatches, weight: EXACT_FORM_WEIGHT },
+    { matches: literalMatches, weight: LITERAL_WORD_WEIGHT },
   ]);
 }
 

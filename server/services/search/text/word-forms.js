@@ -17,6 +17,8 @@ const IRREGULAR_SINGULARS = new Map(
 
 const DERIVATIONAL_SUFFIX = /(at(e|ed|ing|ion|or)|[ai]ble|[ae]nt|[eo]r|al|ic|ical|ion|ive|ment|y)$/;
 const MIN_ROOT_CHARS = 4;
+/** A longer ending is usually a word of its own: a screwdriver is not a screw. */
+const MAX_SUFFIX_CHARS = 3;
 
 /** Returns the singular of lowercase `word`. Words are indexed and queried in this form. */
 function toSingular(word) {
@@ -55,9 +57,9 @@ function toRoot(term) {
 function isDerivedForm(term, otherTerm) {
   if (toStem(term) === toStem(otherTerm)) return false;
   if (term.endsWith('less') !== otherTerm.endsWith('less')) return false;
-  return (
-    otherTerm.startsWith(term) || term.startsWith(otherTerm) || toRoot(term) === toRoot(otherTerm)
-  );
+  const isShortened =
+    term.startsWith(otherTerm) && term.length - otherTerm.length <= MAX_SUFFIX_CHARS;
+  return isShortened || otherTerm.startsWith(term) || toRoot(term) === toRoot(otherTerm);
 }
 
 module.exports = { isDerivedForm, toSingular, toStem };
