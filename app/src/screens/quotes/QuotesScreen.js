@@ -1,3 +1,5 @@
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 import { formatCount } from '@keyway/rules/format';
 import { QUOTE_STATUSES } from '@keyway/rules/quotes';
 import Button from '../../components/Button';
@@ -50,9 +52,12 @@ export default function QuotesScreen({ navigation, route }) {
     { status },
     { refetchInterval: QUOTE_POLL_INTERVAL_MS, placeholderData: usePlaceholderData() },
   );
-  const createAction = useAction(() => api.post('/quotes', {}), {
+  // A retry after a lost response reuses `draftId`, so the server creates one draft.
+  const [draftId, setDraftId] = useState(() => randomUUID());
+  const createAction = useAction(() => api.post('/quotes', { draftId }), {
     refreshes: QUOTE_DEPENDENT_PATHS,
     onSuccess: (quote) => {
+      setDraftId(randomUUID());
       cacheQuote(quote);
       go('Quote', { id: quote.id });
     },
