@@ -176,3 +176,31 @@ describe('a catalog with specs', () => {
     });
   });
 });
+
+describe('a category with more than MAX_ANALYZED_PRODUCTS matches', () => {
+  /** 360 have each material and 216 each length. Half of those are in stock. */
+  const rods = Array.from({ length: 1080 }, (_, index) => ({
+    sku: `R${index}`,
+    name: 'Threaded Rod',
+    categoryPath: 'Rods',
+    stockQty: index % 2,
+    'spec:Length': LENGTHS[index % 5],
+    'spec:Material': MATERIALS[index % 3],
+  }));
+  const buyer = useCatalogBuyer(keyway, rods);
+
+  const cases = [
+    ['no other filter', {}, { Length: 216, Material: 360 }],
+    ['inStock', { inStock: true }, { Length: 108, Material: 180 }],
+    ['one material', { spec: 'Material:Brass' }, { Length: 72, Material: 360 }],
+    ['a query', { q: 'brass rod' }, { Length: 72, Material: 360 }],
+  ];
+  for (const [subject, filters, expectedCounts] of cases) {
+    test(`counts spec values with ${subject}`, async () => {
+      const category = await getCategoryId('Rods');
+      const { facets } = await getData(buyer, '/products', { category, ...filters });
+      const firstCounts = facets.specs.map(({ name, values }) => [name, values[0].count]);
+      assert.deepEqual(Object.fromEntries(firstCounts), expectedCounts);
+    });
+  }
+});

@@ -11,6 +11,8 @@ describe('GET /suggestions', () => {
     { sku: 'V100', name: 'Ball Valve, 1/2"', categoryPath: 'Plumbing > Valves' },
     { sku: 'V200', name: 'Ball Valve, 3/4"', categoryPath: 'Plumbing > Valves' },
     { sku: 'B100', name: 'Ball Bearing, 17 mm', mfrName: 'Rotalis', categoryPath: 'Bearings' },
+    { sku: 'S100', name: 'Socket Head Screw, 8 mm' },
+    { sku: 'S200', name: 'Flat Head Socket Screw, 6 mm' },
   ]);
   const getSuggestions = (q) => getData(buyer, '/suggestions', { q });
 
@@ -26,6 +28,10 @@ describe('GET /suggestions', () => {
       assert.equal((await getSuggestions(q)).phrases[0], expectedPhrase);
     });
   }
+
+  test('omits a phrase whose words the leading size has only in another order', async () => {
+    assert.deepEqual((await getSuggestions('8mm sock')).phrases, ['8mm socket head screw']);
+  });
 
   test('suggests a category by the start of its name', async () => {
     const [{ path, count }] = (await getSuggestions('plu')).categories;

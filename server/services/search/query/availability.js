@@ -1,4 +1,4 @@
-const { buildStockChangesSql, updateOutOfStock } = require('../storage/stock-changes');
+const { buildStockChangesSql } = require('../storage/stock-changes');
 
 const LATER_CHANGES_SQL = buildStockChangesSql(`
   SELECT DISTINCT ON (product_id) product_id, is_in_stock FROM search_stock_changes
@@ -9,9 +9,10 @@ const LATER_CHANGES_SQL = buildStockChangesSql(`
 const OUT_OF_STOCK_WEIGHT = -45;
 
 /** Returns the products that were out of stock before transaction `transactionId` began. */
-async function loadEarlierOutOfStock(reader, transactionId) {
-  const { soldOutIds, restockedIds } = await reader.db.one(LATER_CHANGES_SQL, [transactionId]);
-  return updateOutOfStock(reader.snapshot, { addedIds: restockedIds, removedIds: soldOutIds });
+async function loadEarlierOutOfStock({ db, sets, outOfStock }, transactionId) {
+  const { soldOutIds, restockedIds } = await db.one(LATER_CHANGES_SQL, [transactionId]);
+  const unchanged = sets.subtractSet(outOfStock, sets.createSet(soldOutIds));
+  return sets.unionSets([unchanged, sets.createSet(restockedIds)]);
 }
 
 /**
@@ -21,7 +22,7 @@ async function loadEarlierOutOfStock(reader, transactionId) {
 async function loadAvailabilitySignal(reader, after) {
   const matches = after
     ? await loadEarlierOutOfStock(reader, after.stockTransactionId)
-    : reader.snapshot.outOfStock;
+    : reader.outOfStock;
   return { matches, weight: OUT_OF_STOCK_WEIGHT };
 }
 

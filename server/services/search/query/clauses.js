@@ -1,7 +1,7 @@
 // A query has one clause for each token. A product satisfies a clause if it matches any of the
 // clause's alternatives, and it matches an alternative if it is in the postings of all its `keys`.
 const { MAX_SEARCH_CHARS } = require('@keyway/rules/limits');
-const { EMPTY_SET } = require('../sets/set-algebra');
+const { EMPTY_SET } = require('../storage/set-algebra');
 const { findHeadIndex, isSearchable, tokenize } = require('../text/tokenize');
 const { listAlternatives, listSpanAlternatives } = require('./alternatives');
 
@@ -11,8 +11,18 @@ const MAX_TOKENS = MAX_SEARCH_CHARS;
 const MAX_MATCHED_TOKENS = 32;
 const MAX_SYNONYM_TOKENS = 5;
 
-/** Returns the clauses of `query`, as `{ token, isHead, alternatives }`. */
-function buildClauses(dictionary, query) {
+/** Returns the sets in `matchesByPartNumber` whose number, a word of `query`, contains `token`. */
+function listPartNumberMatches(query, token, matchesByPartNumber) {
+  return [...matchesByPartNumber]
+    .filter(([number]) => {
+      const start = query.indexOf(number);
+      return token.start >= start && token.start < start + number.length;
+    })
+    .map(([, matches]) => matches);
+}
+
+/** Returns the clauses of `query`, as `{ token, isHead, alternatives, partNumberMatches }`. */
+function buildClauses(dictionary, query, matchesByPartNumber) {
   const allTokens = tokenize(query).slice(0, MAX_TOKENS);
   const headToken = allTokens[findHeadIndex(allTokens)];
   const tokens = allTokens.filter(isSearchable);
@@ -21,6 +31,7 @@ function buildClauses(dictionary, query) {
     token,
     isHead: token === headToken,
     alternatives: index < matchedCount ? listAlternatives(dictionary, token) : [],
+    partNumberMatches: listPartNumberMatches(query, token, matchesByPartNumber),
   }));
   for (let start = 0; start < matchedCount; start += 1) {
     const maxEnd = Math.min(start + MAX_SYNONYM_TOKENS, matchedCount);
@@ -32,26 +43,34 @@ function buildClauses(dictionary, query) {
   return clauses;
 }
 
+/** The fallbacks of a size, such as "1/4" and "20" for "1/4-20", have large postings. */
+function removeNumberFallbacks(clause) {
+  if (clause.token.kind === 'word') return clause;
+  const alternatives = clause.alternatives.filter(({ strength }) => strength !== 'fallback');
+  return { ...clause, alternatives };
+}
+
 /** Returns the products that have the word `token` itself, from its evaluated `alternatives`. */
 function getLiteralMatches(token, alternatives) {
   if (token.kind !== 'word') return EMPTY_SET;
   return alternatives.find(({ terms }) => terms.join(' ') === token.term)?.matches ?? EMPTY_SET;
 }
 
-function evaluateClause(reader, clause, embeddedNumbers) {
+/** Adds the sets that `evaluateQuery` describes to `clause`, restricted to the products in `scope`. */
+function evaluateClause(reader, clause, scope) {
   const alternatives = clause.alternatives
     .map((alternative) => ({
       ...alternative,
-      matches: reader.sets.intersectSets(reader.getPostings(alternative.keys)),
+      matches: reader.intersectInScope(scope, reader.getPostings(alternative.keys)),
     }))
     .filter((alternative) => !alternative.matches.isEmpty);
   const selectMatches = (strength) =>
     alternatives
       .filter((alternative) => alternative.strength === strength)
       .map((alternative) => alternative.matches);
-  const numberMatches = embeddedNumbers
-    .filter(({ start, end }) => clause.token.start >= start && clause.token.start < end)
-    .map((number) => number.matches);
+  const numberMatches = clause.partNumberMatches.map((matches) =>
+    reader.intersectInScope(scope, [matches]),
+  );
 
   const exactMatches = reader.sets.unionSets([...selectMatches('exact'), ...numberMatches]);
   const matches = reader.sets.unionSets([exactMatches, ...selectMatches('variant')]);
@@ -60,20 +79,15 @@ function evaluateClause(reader, clause, embeddedNumbers) {
   return { ...clause, alternatives, literalMatches, exactMatches, matches, relaxedMatches };
 }
 
-/**
- * Returns the clauses of normalized `query` with four nested sets: `literalMatches`, `exactMatches`,
- * `matches` and `relaxedMatches`. `matchesByPartNumber` maps words of `query` to the products with
- * that part number.
- */
-async function evaluateQuery(reader, query, matchesByPartNumber = new Map()) {
-  const clauses = buildClauses(reader.snapshot.dictionary, query);
+function loadClausePostings(reader, clauses) {
   const alternatives = clauses.flatMap((clause) => clause.alternatives);
-  await reader.loadPostings(alternatives.flatMap((alternative) => alternative.keys));
-  const embeddedNumbers = [...matchesByPartNumber].map(([text, matches]) => {
-    const start = query.indexOf(text);
-    return { start, end: start + text.length, matches };
-  });
-  return clauses.map((clause) => evaluateClause(reader, clause, embeddedNumbers));
+  return reader.loadPostings(alternatives.flatMap((alternative) => alternative.keys));
+}
+
+/** Returns an upper bound on the number of products that match an alternative of `clause`. */
+function estimateMatchCount(reader, clause) {
+  const getSize = (key) => reader.getPosting(key).size;
+  return clause.alternatives.reduce((sum, { keys }) => sum + Math.min(...keys.map(getSize)), 0);
 }
 
 /** Returns the products that satisfy all `clauses`. No clauses match no products. */
@@ -82,4 +96,36 @@ function intersectClauses(reader, clauses) {
   return reader.sets.intersectSets(clauses.map((clause) => clause.matches));
 }
 
-module.exports = { MAX_SYNONYM_TOKENS, evaluateQuery, intersectClauses };
+/**
+ * Returns the `clauses` of normalized `query`, and the `fullMatches` that satisfy all of them. Each
+ * clause has four nested sets: `literalMatches`, `exactMatches`, `matches` and `relaxedMatches`.
+ * `matchesByPartNumber` maps words of `query` to the products with that part number.
+ */
+async function evaluateQuery(reader, query, matchesByPartNumber) {
+  const { dictionary } = reader.snapshot;
+  const parsedClauses = buildClauses(dictionary, query, matchesByPartNumber);
+  await loadClausePostings(reader, parsedClauses);
+  const clauses = parsedClauses.map((clause) => evaluateClause(reader, clause, reader.onSale));
+  return { clauses, fullMatches: intersectClauses(reader, clauses) };
+}
+
+/**
+ * A faster `evaluateQuery`, whose clause sets are complete only within `fullMatches`. It starts with
+ * the rarest clause, and evaluates each of the others within the products that remain.
+ */
+async function findFullMatches(reader, query, matchesByPartNumber = new Map()) {
+  const { dictionary } = reader.snapshot;
+  const clauses = buildClauses(dictionary, query, matchesByPartNumber).map(removeNumberFallbacks);
+  await loadClausePostings(reader, clauses);
+  const compareByRarity = (a, b) => estimateMatchCount(reader, a) - estimateMatchCount(reader, b);
+  const evaluatedClauses = [];
+  let remaining = clauses.length > 0 ? reader.onSale : EMPTY_SET;
+  for (const clause of clauses.toSorted(compareByRarity)) {
+    const evaluatedClause = evaluateClause(reader, clause, remaining);
+    evaluatedClauses[clauses.indexOf(clause)] = evaluatedClause;
+    remaining = evaluatedClause.matches;
+  }
+  return { clauses: evaluatedClauses, fullMatches: remaining };
+}
+
+module.exports = { MAX_SYNONYM_TOKENS, evaluateQuery, findFullMatches, intersectClauses };

@@ -1,5 +1,5 @@
 // Chooses among spelling candidates by how often they occur with the rest of the query.
-const { EMPTY_SET } = require('../sets/set-algebra');
+const { EMPTY_SET } = require('../storage/set-algebra');
 const { toTermKey } = require('../storage/keys');
 const { calculateEditCost } = require('../text/edit-cost');
 const { UNIT_WORDS, findUnit } = require('../text/units');
@@ -37,14 +37,11 @@ async function loadCandidateMatches(reader, candidates) {
   }));
 }
 
-function scoreInContext({ sets }, { matches, cost }, context) {
-  const [fullMatchCount, ...sharedCounts] = sets.countIntersections(matches, [
-    context.matches,
-    ...context.clauses.map((clause) => clause.matches),
-  ]);
-  let support = fullMatchCount > 0 ? FULL_MATCH_BONUS : 0;
-  for (const [index, clause] of context.clauses.entries()) {
-    const overlap = sharedCounts[index] / Math.min(matches.size, clause.matches.size);
+function scoreInContext({ matches, cost }, context) {
+  let support = matches.intersects(context.matches) ? FULL_MATCH_BONUS : 0;
+  for (const clause of context.clauses) {
+    const sharedCount = matches.andCardinality(clause.matches);
+    const overlap = sharedCount / Math.min(matches.size, clause.matches.size);
     support += CONTEXT_WEIGHT * overlap ** 0.25;
   }
   const isUnsupported = context.clauses.length > 0 && support === 0;
@@ -76,12 +73,11 @@ async function correctWord(reader, { token, matches }, otherClauses) {
   let bestCandidate = matches.isEmpty ? candidates.find(isEvidentSplit) : undefined;
   let bestScore = matches.isEmpty
     ? -Infinity
-    : scoreInContext(reader, { matches, cost: isKnown ? 0 : INDIRECT_MATCH_COST }, context);
+    : scoreInContext({ matches, cost: isKnown ? 0 : INDIRECT_MATCH_COST }, context);
   for (const candidate of candidates) {
     if (candidate.matches.isEmpty) continue;
-    if (isFrequent && reader.sets.intersectSets([candidate.matches, context.matches]).isEmpty)
-      continue;
-    const score = scoreInContext(reader, candidate, context);
+    if (isFrequent && !candidate.matches.intersects(context.matches)) continue;
+    const score = scoreInContext(candidate, context);
     if (score <= bestScore) continue;
     bestCandidate = candidate;
     bestScore = score;

@@ -42,7 +42,10 @@ function loadVocabulary(db, kind, limit) {
   );
 }
 
-/** `words` and `phrases` hold `{ text, productCount }`, in descending order of count. */
+/** Returns one line for each of `entries`. Every word follows a space, so `indexOf` finds its start. */
+const joinLines = (entries) => entries.map(({ text }) => ` ${text}\n`).join('');
+
+/** `words` (`{ text, productCount }`), `wordLines` and `phraseLines` list the most frequent first. */
 async function loadDictionary(db) {
   const words = await loadVocabulary(db, 'word', MAX_WORDS);
   const phrases = await loadVocabulary(db, 'phrase', MAX_PHRASES);
@@ -62,7 +65,8 @@ async function loadDictionary(db) {
   return {
     words,
     letterMasks: Int32Array.from(words, (word) => toLetterMask(word.text)),
-    phrases,
+    wordLines: joinLines(words),
+    phraseLines: joinLines(phrases),
     countsByTerm,
     termsByStem,
     termsByPrefix,

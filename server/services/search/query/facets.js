@@ -1,6 +1,6 @@
 // Facet counts are exact. A facet ignores its own filter, so that a second value can be selected.
 const { NO_BRAND_ID } = require('../storage/brands');
-const { applyFilters } = require('./filters');
+const { applyOtherFilters } = require('./filters');
 const { countByColumn } = require('./scan');
 const { buildSpecFacets } = require('./spec-facets');
 
@@ -15,7 +15,10 @@ function toCategoryValue({ id, name, path }, count) {
   return { id: String(id), name, path, count };
 }
 
-function countByCategory({ snapshot }, products) {
+/** Returns `{ id, count }` for the categories of `products`, which pass the filter `categoryId`. */
+function countByCategory({ snapshot }, products, { categoryId }) {
+  const category = snapshot.categories.get(Number(categoryId));
+  if (category?.isLeaf && !products.isEmpty) return [{ id: category.id, count: products.size }];
   return countByColumn(snapshot, products, 'categoryId', snapshot.categoryIdCount);
 }
 
@@ -56,16 +59,16 @@ function buildBrandFacet(reader, products, selectedBrands) {
   return values;
 }
 
-/** Returns the facets of `results`, which are the `matches` that pass all `filters`. */
-async function buildFacets(reader, { matches, filters, results }, criteria) {
-  const { categories, inStock } = reader.snapshot;
-  const categoryCounts = countByCategory(reader, results);
-  const [inStockCount] = reader.sets.countIntersections(inStock, [results]);
+/** `productSets` has the `matches`, the `filters` and the `results`, which pass all of them. */
+async function buildFacets(reader, productSets, criteria) {
+  const { filters, results } = productSets;
+  const { categories } = reader.snapshot;
+  const categoryCounts = countByCategory(reader, results, criteria);
 
   const specFilterNames = [...filters.keys()].filter((name) => name.startsWith('spec:'));
   const specCategories =
     specFilterNames.length > 0
-      ? countByCategory(reader, applyFilters(reader, matches, filters, specFilterNames))
+      ? countByCategory(reader, applyOtherFilters(reader, productSets, specFilterNames), criteria)
       : categoryCounts;
   const isNarrow = specCategories.length <= (criteria.q ? MAX_SPEC_CATEGORIES : 1);
   const categoryIds = isNarrow ? specCategories.map(({ id }) => id) : [];
@@ -76,11 +79,14 @@ async function buildFacets(reader, { matches, filters, results }, criteria) {
       : listChildCategories(categories, categoryCounts, criteria.categoryId),
     brands: buildBrandFacet(
       reader,
-      applyFilters(reader, matches, filters, ['brand']),
+      applyOtherFilters(reader, productSets, ['brand']),
       criteria.brands,
     ),
-    inStockCount: inStockCount,
-    specs: await buildSpecFacets(reader, { matches, filters, categoryIds }, criteria.specs),
+    inStockCount: results.andCardinality(reader.inStock),
+    specs: await buildSpecFacets(reader, productSets, {
+      categoryIds,
+      selectedSpecs: criteria.specs,
+    }),
   };
 }
 

@@ -27,21 +27,31 @@ function listFilterKeys({ categoryId, brands, specs, featured, repairPartsOnly }
 
 /** Returns a Map from the name of each active filter in `criteria` to the products that pass it. */
 async function loadFilters(reader, criteria) {
-  const { snapshot } = reader;
   const keysByFilter = listFilterKeys(criteria);
   await reader.loadPostings([...keysByFilter.values()].flat());
   const filters = new Map();
   for (const [name, postingKeys] of keysByFilter) {
     filters.set(name, reader.sets.unionSets(reader.getPostings(postingKeys)));
   }
-  if (criteria.inStock) filters.set('inStock', snapshot.inStock);
+  if (criteria.inStock) filters.set('inStock', reader.inStock);
   return filters;
 }
 
-/** Returns the `matches` that pass all `filters` except those in `ignoredNames`. */
-function applyFilters(reader, matches, filters, ignoredNames = []) {
-  const applied = [...filters].filter(([name]) => !ignoredNames.includes(name));
-  return reader.sets.intersectSets([matches, ...applied.map(([, products]) => products)]);
+/** Returns the `matches` that pass all `filters`. */
+function applyFilters(reader, matches, filters) {
+  return reader.intersectInScope(matches, [...filters.values()]);
 }
 
-module.exports = { applyFilters, loadFilters, parseSpecFilter, toSpecFilterName };
+/** Returns what `results` would be without the filters in `ignoredNames`. */
+function applyOtherFilters(reader, { matches, filters, results }, ignoredNames) {
+  const otherFilters = new Map([...filters].filter(([name]) => !ignoredNames.includes(name)));
+  return otherFilters.size === filters.size ? results : applyFilters(reader, matches, otherFilters);
+}
+
+module.exports = {
+  applyFilters,
+  applyOtherFilters,
+  loadFilters,
+  parseSpecFilter,
+  toSpecFilterName,
+};

@@ -18,7 +18,7 @@ function splitCamelCase({ countsByTerm }, q) {
 /** Returns the match result of an empty query: every product on sale. */
 function matchAllProducts(reader) {
   return {
-    matches: reader.snapshot.onSale,
+    matches: reader.onSale,
     tiers: [],
     signals: [],
     clauses: [],

@@ -1,4 +1,4 @@
-const { evaluateQuery, intersectClauses } = require('./clauses');
+const { evaluateQuery, findFullMatches, intersectClauses } = require('./clauses');
 const { applyCorrections, findCorrections } = require('./corrections');
 const { selectLeadingIds } = require('./diversity');
 const { findNearestProducts } = require('./nearest');
@@ -8,20 +8,23 @@ const { calculateClauseWeight, listClauseSignals, loadSignals } = require('./sig
 
 /** A shorter result list is padded to this length with partial matches. */
 const MIN_RESULT_COUNT = 10;
+const NO_CORRECTIONS = { corrections: [], correctedQuery: null };
 
 /** Evaluates `query`, and corrects its spelling if `canCorrect` is true and nothing matches. */
-async function evaluateWithCorrections(reader, query, { canCorrect, matchesByPartNumber }) {
-  const clauses = await evaluateQuery(reader, query, matchesByPartNumber);
-  const fullMatches = intersectClauses(reader, clauses);
+async function evaluateWithCorrections(reader, query, { canCorrect, canPad, matchesByPartNumber }) {
+  const strictEvaluation = await findFullMatches(reader, query, matchesByPartNumber);
+  const hasEnoughMatches = strictEvaluation.fullMatches.size >= (canPad ? MIN_RESULT_COUNT : 1);
+  if (hasEnoughMatches) return { ...strictEvaluation, ...NO_CORRECTIONS };
+
+  // Corrections and partial matches need each clause's products in the whole catalog.
+  const { clauses, fullMatches } = await evaluateQuery(reader, query, matchesByPartNumber);
   const corrections =
     fullMatches.isEmpty && canCorrect ? await findCorrections(reader, clauses) : [];
-  if (corrections.length === 0) return { clauses, fullMatches, corrections, correctedQuery: null };
+  if (corrections.length === 0) return { clauses, fullMatches, ...NO_CORRECTIONS };
 
   const correctedQuery = applyCorrections(query, corrections);
-  const correctedClauses = await evaluateQuery(reader, correctedQuery, matchesByPartNumber);
   return {
-    clauses: correctedClauses,
-    fullMatches: intersectClauses(reader, correctedClauses),
+    ...(await evaluateQuery(reader, correctedQuery, matchesByPartNumber)),
     corrections: corrections.map(({ token, text }) => ({ from: token.text, to: text })),
     correctedQuery,
   };
@@ -69,9 +72,7 @@ async function matchText(reader, query, options) {
   const evaluation = await evaluateWithCorrections(reader, query, options);
   const clauses = evaluation.clauses.map((clause, index) => ({
     ...clause,
-    weight:
-      clauseWeights?.[index] ??
-      calculateClauseWeight(clause, reader.snapshot.onSale.size, evaluation.corrections),
+    weight: clauseWeights?.[index] ?? calculateClauseWeight(clause, reader.onSale.size),
   }));
 
   const isNearest = evaluation.fullMatches.isEmpty && canRelax;

@@ -1,6 +1,6 @@
 // Finds the products that satisfy most of a query. A product's coverage is the total weight of the
 // clauses that it satisfies.
-const { EMPTY_SET } = require('../sets/set-algebra');
+const { EMPTY_SET } = require('../storage/set-algebra');
 const { scanScores } = require('./scan');
 
 const MIN_COVERAGE_RATIO = 0.45;
@@ -99,14 +99,14 @@ function findNearestProducts(reader, clauses) {
   const best = findBestProduct(reader, signals);
   const minCoverage = best.coverage * (best.count >= SUFFICIENT_COUNT ? 1 : MIN_COVERAGE_RATIO);
   const numberMatches = listRequiredNumberMatches(signals, best.id);
-  const scope = reader.sets.intersectSets([reader.snapshot.onSale, ...numberMatches]);
+  const scope = reader.intersectInScope(reader.onSale, numberMatches);
   const scopedSignals = signals.map(({ matches, weight }) => ({
-    matches: reader.sets.intersectSets([scope, matches]),
+    matches: reader.intersectInScope(scope, [matches]),
     weight,
   }));
   const candidates = selectCandidates(reader, scopedSignals, minCoverage);
   const chunks = scanCoveredIds(reader, candidates, scopedSignals, minCoverage);
-  return reader.sets.concatenateChunks(chunks, candidates.size);
+  return reader.sets.createSetFromChunks(chunks);
 }
 
 module.exports = { findNearestProducts };

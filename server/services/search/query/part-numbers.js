@@ -93,10 +93,7 @@ async function matchEmbeddedNumbers(reader, accountId, query) {
   for (const number of numbers) {
     // `matchPartNumber` has already looked up a query of one word.
     const ids = words.length > 1 ? await findEmbeddedIds(reader.db, accountId, number) : [];
-    const products = reader.sets.intersectSets([
-      reader.sets.createSet(ids.flat()),
-      reader.snapshot.onSale,
-    ]);
+    const products = reader.sets.intersectSets([reader.sets.createSet(ids.flat()), reader.onSale]);
     matchesByPartNumber.set(
       number,
       reader.sets.unionSets([products, reader.getPosting(toNameNumberKey(number))]),

@@ -10,7 +10,7 @@ const scoreBuffer = new Int32Array(SEGMENT_SIZE);
 function* scanSegments(snapshot, products) {
   for (let segment = 0; segment < snapshot.columns.length; segment += 1) {
     const firstId = segment * SEGMENT_SIZE;
-    const ids = products.readRange(firstId, firstId + SEGMENT_SIZE, idBuffer);
+    const ids = products.rangeUint32Array(firstId, firstId + SEGMENT_SIZE, idBuffer);
     if (ids.length > 0) yield { segment, firstId, ids };
   }
 }
@@ -46,7 +46,11 @@ function* scanScores(reader, candidates, signals) {
   for (const { segment, firstId, ids } of scanSegments(reader.snapshot, candidates)) {
     setScores(ids, firstId, baseScore);
     for (const { subset, weight } of partialSignals) {
-      addScores(subset.readRange(firstId, firstId + SEGMENT_SIZE, signalIdBuffer), firstId, weight);
+      addScores(
+        subset.rangeUint32Array(firstId, firstId + SEGMENT_SIZE, signalIdBuffer),
+        firstId,
+        weight,
+      );
     }
     yield { segment, firstId, ids, scores: scoreBuffer };
   }

@@ -1,5 +1,4 @@
 // Proposes replacements for a query word from the catalog's own vocabulary.
-const { countBits } = require('../sets/bitset');
 const { calculateEditCost } = require('../text/edit-cost');
 const { extractTerms } = require('../text/tokenize');
 const { toSingular } = require('../text/word-forms');
@@ -19,6 +18,12 @@ const MAX_CLOSE_COST = 1.25;
 const MIN_INEXACT_PART_CHARS = 4;
 const INEXACT_PART_LIMITS = { maxCost: 1, minProductCount: 1 };
 const ASSUMED_SHORTHAND_COUNT = 20;
+
+function countBits(mask) {
+  const pairs = mask - ((mask >>> 1) & 0x55555555);
+  const nibbles = (pairs & 0x33333333) + ((pairs >>> 2) & 0x33333333);
+  return Math.imul((nibbles + (nibbles >>> 4)) & 0x0f0f0f0f, 0x01010101) >>> 24;
+}
 
 function getMaxEditCost(word) {
   if (word.length <= 4) return 1.1;

@@ -3,10 +3,12 @@ async function loadCategories(db) {
   const rows = await db.all(
     'SELECT id, parent_id, name, path, product_count FROM categories ORDER BY level',
   );
+  const parentIds = new Set(rows.map((row) => row.parentId));
   const categories = new Map();
   for (const row of rows) {
     const parentLineage = categories.get(row.parentId)?.lineage ?? [];
-    categories.set(row.id, { ...row, lineage: [...parentLineage, row.id] });
+    const lineage = [...parentLineage, row.id];
+    categories.set(row.id, { ...row, lineage, isLeaf: !parentIds.has(row.id) });
   }
   return categories;
 }

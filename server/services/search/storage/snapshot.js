@@ -1,17 +1,20 @@
 // The part of the index that a server process keeps in memory for one catalog version.
 const { LRUCache } = require('lru-cache');
+const { RoaringBitmap32 } = require('roaring-wasm');
 const { AppError } = require('../../../utils/app-error');
 const { queueJob } = require('../../job-queue');
 const { loadDictionary } = require('../query/dictionary');
-const { EMPTY_SET, SetAlgebra } = require('../sets/set-algebra');
 const { loadBrands } = require('./brands');
 const { loadCategories } = require('./categories');
 const { INDEX_FORMAT_VERSION, decodeColumn } = require('./format');
 const { ON_SALE_KEY, OUT_OF_STOCK_KEY } = require('./keys');
 const { readPostings } = require('./postings');
-const { buildStockChangesSql, updateOutOfStock } = require('./stock-changes');
+const { buildStockChangesSql } = require('./stock-changes');
 
-const CACHE_BYTES = 24 * 1024 * 1024;
+const POSTING_CACHE_BYTES = 24 * 1024 * 1024;
+/** The approximate memory that a cached posting takes in addition to its serialized size. */
+const POSTING_OVERHEAD_BYTES = 1000;
+const MAX_CACHED_SPEC_VALUES = 20_000;
 
 const ALL_CHANGES_SQL = buildStockChangesSql(`
   SELECT DISTINCT ON (product_id) product_id, is_in_stock FROM search_stock_changes
@@ -56,6 +59,21 @@ async function loadColumns(tx, previous) {
   return { columns, columnsByRevision };
 }
 
+function createCaches() {
+  return {
+    postingCache: new LRUCache({
+      maxSize: POSTING_CACHE_BYTES,
+      sizeCalculation: (set) =>
+        set.getSerializationSizeInBytes('portable') + POSTING_OVERHEAD_BYTES,
+      dispose: (set) => set.dispose(),
+    }),
+    specCache: new LRUCache({
+      maxSize: MAX_CACHED_SPEC_VALUES,
+      sizeCalculation: (entries) => entries.length + 1,
+    }),
+  };
+}
+
 /** Queues a rebuild and throws a 503 error if the stored index has another format. */
 async function checkIndexFormat(db) {
   const { formatVersion, lastIndexedId } = await db.one('SELECT * FROM search_state');
@@ -79,20 +97,21 @@ async function loadSnapshot(db, previous) {
        FROM catalog_state, search_state, (${ALL_CHANGES_SQL}) stock_changes`,
     );
     const categories = await loadCategories(tx);
-    const sets = new SetAlgebra(lastIndexedId);
-    const postings = await readPostings(tx, sets, [ON_SALE_KEY, OUT_OF_STOCK_KEY]);
+    const postings = await readPostings(tx, [ON_SALE_KEY, OUT_OF_STOCK_KEY]);
+    const [onSale, outOfStock] = postings.values();
     const snapshot = {
       version,
       specNames,
-      sets,
+      maxId: lastIndexedId,
       categories,
       categoryIdCount: [...categories.keys()].reduce((max, id) => Math.max(max, id), 0) + 1,
       brands: await loadBrands(tx),
       dictionary: await loadDictionary(tx),
       ...(await loadColumns(tx, previous)),
-      onSale: postings.get(ON_SALE_KEY) ?? EMPTY_SET,
-      outOfStock: postings.get(OUT_OF_STOCK_KEY) ?? EMPTY_SET,
-      cache: new LRUCache({ maxSize: CACHE_BYTES }),
+      onSale,
+      outOfStock,
+      inStock: RoaringBitmap32.andNot(onSale, outOfStock),
+      ...createCaches(),
     };
     applyStockChanges(snapshot, stockState);
     return snapshot;
@@ -100,11 +119,9 @@ async function loadSnapshot(db, previous) {
 }
 
 function applyStockChanges(snapshot, { soldOutIds, restockedIds, databaseSnapshot }) {
-  const outOfStock = updateOutOfStock(snapshot, { addedIds: soldOutIds, removedIds: restockedIds });
-  if (!snapshot.inStock || outOfStock !== snapshot.outOfStock) {
-    snapshot.outOfStock = outOfStock;
-    snapshot.inStock = snapshot.sets.subtractSet(snapshot.onSale, outOfStock);
-  }
+  const { onSale, inStock, outOfStock } = snapshot;
+  outOfStock.removeMany(restockedIds).addMany(soldOutIds);
+  inStock.removeMany(soldOutIds).addMany(restockedIds?.filter((id) => onSale.has(id)));
   snapshot.databaseSnapshot = databaseSnapshot;
   // The text form is "xmin:xmax:active ids".
   snapshot.nextTransactionId = Number(databaseSnapshot.split(':')[1]);
@@ -123,4 +140,9 @@ async function refreshSnapshot(db, snapshot) {
   return snapshot;
 }
 
-module.exports = { refreshSnapshot };
+function disposeSnapshot({ onSale, inStock, outOfStock, postingCache }) {
+  for (const set of [onSale, inStock, outOfStock]) set.dispose();
+  postingCache.clear();
+}
+
+module.exports = { disposeSnapshot, refreshSnapshot };

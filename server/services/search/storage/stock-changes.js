@@ -9,10 +9,4 @@ function buildStockChangesSql(changesSql) {
     FROM (${changesSql}) change`;
 }
 
-/** Returns the snapshot's out-of-stock set with `addedIds` and without `removedIds`. */
-function updateOutOfStock({ sets, outOfStock }, { addedIds, removedIds }) {
-  const remaining = sets.subtractSet(outOfStock, sets.createSet(removedIds));
-  return sets.unionSets([remaining, sets.createSet(addedIds)]);
-}
-
-module.exports = { buildStockChangesSql, updateOutOfStock };
+module.exports = { buildStockChangesSql };
