@@ -1,7 +1,8 @@
 const { stripVTControlCharacters } = require('node:util');
 const { CsvError } = require('csv-parse');
 const { invalid } = require('../app-error');
-const { getEncoding, isXlsx, readCsvRows, readSample, readXlsxSheets } = require('./raw-rows');
+const { getEncoding, isXlsx, readCsvBatches, readSample, readXlsxSheets } = require('./raw-rows');
+const { isLargeFile, readCsvBatchesInThreads } = require('./threaded-csv');
 const { assertCsvWithinLimits } = require('./upload-limits');
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -42,13 +43,15 @@ function normalizeRow(cells) {
 }
 
 /** Yields `{ line, cells, error }` for each non-empty row. A CSV row can span several lines. */
-async function* numberRows(rawRows, { isCsv, firstLine = 1 }) {
+async function* numberRows(batches, { isCsv, firstLine = 1 }) {
   let line = firstLine;
   try {
-    for await (const cells of rawRows) {
-      const { lineBreakCount, error } = normalizeRow(cells);
-      if (cells.some(Boolean)) yield { line, cells, error };
-      line += isCsv ? 1 + lineBreakCount : 1;
+    for await (const batch of batches) {
+      for (const cells of batch) {
+        const { lineBreakCount, error } = normalizeRow(cells);
+        if (cells.some(Boolean)) yield { line, cells, error };
+        line += isCsv ? 1 + lineBreakCount : 1;
+      }
     }
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
@@ -77,7 +80,7 @@ async function detectCsvLayout(sample, encoding, isHeader) {
   const candidates = [];
   for (const delimiter of DELIMITERS) {
     const options = { delimiter, encoding, to: MAX_HEADER_LINE, skip_records_with_error: true };
-    const rows = numberRows(readCsvRows(sample, options), { isCsv: true });
+    const rows = numberRows(readCsvBatches(sample, options), { isCsv: true });
     const { isFound, headings, headerLine = 1 } = await findHeader(rows, isHeader);
     candidates.push({ delimiter, headerLine, isFound, columnCount: headings.length });
   }
@@ -89,10 +92,11 @@ async function openCsv(source, sample, isHeader) {
   if (Buffer.isBuffer(source)) assertCsvWithinLimits(source);
   const encoding = getEncoding(sample);
   const { delimiter, headerLine } = await detectCsvLayout(sample, encoding, isHeader);
+  const readBatches = (await isLargeFile(source)) ? readCsvBatchesInThreads : readCsvBatches;
   // csv-parse is several times slower on rows whose length differs from its first row's, so it
   // starts at the header and not at a title above it.
-  const rawRows = readCsvRows(source, { delimiter, encoding, from_line: headerLine });
-  return { delimiter, rows: numberRows(rawRows, { isCsv: true, firstLine: headerLine }) };
+  const batches = readBatches(source, { delimiter, encoding, from_line: headerLine });
+  return { delimiter, rows: numberRows(batches, { isCsv: true, firstLine: headerLine }) };
 }
 
 /** Opens the one worksheet that has a header, or the first if none has. */
@@ -107,7 +111,7 @@ async function openXlsx(source, isHeader) {
     );
   }
   const sheet = tableSheets[0] ?? sheets[0];
-  return { delimiter: null, rows: numberRows(sheet?.rows ?? [], { isCsv: false }) };
+  return { delimiter: null, rows: numberRows([sheet?.rows ?? []], { isCsv: false }) };
 }
 
 /** A value beyond the last heading means that an unquoted delimiter has shifted the cells. */

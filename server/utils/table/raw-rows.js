@@ -13,6 +13,16 @@ const UPLOAD_CHUNK_BYTES = 4096;
 const MAX_RECORD_CHARS = 1_000_000;
 const ZIP_SIGNATURE = Buffer.from('PK\x03\x04', 'latin1');
 
+const CSV_OPTIONS = {
+  bom: true,
+  ltrim: true,
+  record_delimiter: ['\r\n', '\n', '\r'],
+  relax_column_count: true,
+  // Inch marks, as in 3/8", appear in unquoted cells.
+  relax_quotes: true,
+  max_record_size: MAX_RECORD_CHARS,
+};
+
 /** Returns the first `SAMPLE_BYTES` of `source`. */
 async function readSample(source) {
   if (Buffer.isBuffer(source)) return source.subarray(0, SAMPLE_BYTES);
@@ -59,23 +69,14 @@ async function* splitIntoChunks(bytes) {
   }
 }
 
-/** Returns a stream of rows. Empty lines are kept, so that the caller can count line numbers. */
-function readCsvRows(source, { encoding, ...options }) {
+/** Yields arrays of rows. Empty lines are kept, so that the caller can count line numbers. */
+async function* readCsvBatches(source, { encoding, ...options }) {
   const input = Buffer.isBuffer(source)
     ? Readable.from(splitIntoChunks(Buffer.from(source.toString(encoding))))
     : fs.createReadStream(source, encoding);
-  const parser = parse({
-    bom: true,
-    ltrim: true,
-    record_delimiter: ['\r\n', '\n', '\r'],
-    relax_column_count: true,
-    // Inch marks, as in 3/8", appear in unquoted cells.
-    relax_quotes: true,
-    max_record_size: MAX_RECORD_CHARS,
-    ...options,
-  });
-  // `pipeline` destroys `parser` with any error, which the caller receives while iterating.
-  return pipeline(input, parser, () => {});
+  const parser = parse({ ...CSV_OPTIONS, ...options });
+  // `pipeline` destroys `parser` with any error, which the loop then throws.
+  for await (const row of pipeline(input, parser, () => {})) yield [row];
 }
 
-module.exports = { readSample, isXlsx, getEncoding, readXlsxSheets, readCsvRows };
+module.exports = { CSV_OPTIONS, readSample, isXlsx, getEncoding, readXlsxSheets, readCsvBatches };

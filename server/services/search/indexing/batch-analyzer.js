@@ -1,4 +1,5 @@
 const { Piscina } = require('piscina');
+const { mapAhead } = require('../../../utils/map-ahead');
 const { analyzeBatch } = require('./analyze-batch');
 
 const THREAD_COUNT = 2;
@@ -17,16 +18,8 @@ class BatchAnalyzer {
   }
 
   /** Yields the analysis of each of `batches` in order, and reads ahead to keep the threads busy. */
-  async *analyzeBatches(batches) {
-    const pendingAnalyses = [];
-    for await (const rowsJson of batches) {
-      const analysis = this.#startAnalysis(rowsJson);
-      // A failure is thrown when its turn comes. Until then it must not count as unhandled.
-      analysis.catch(() => {});
-      pendingAnalyses.push(analysis);
-      if (pendingAnalyses.length === MAX_PENDING_BATCHES) yield pendingAnalyses.shift();
-    }
-    yield* pendingAnalyses;
+  analyzeBatches(batches) {
+    return mapAhead(batches, (rowsJson) => this.#startAnalysis(rowsJson), MAX_PENDING_BATCHES);
   }
 
   async close() {
