@@ -3,6 +3,7 @@ const fs = require('node:fs/promises');
 const path = require('node:path');
 const { before, describe, test } = require('node:test');
 const sharp = require('sharp');
+const { LAST_UNGROUPED_LINE } = require('../services/catalog/import/write-products');
 const { importCsv, importProducts, writeCatalogFile } = require('./support/catalog');
 const { runAdmin } = require('./support/keyway');
 const { useKeyway } = require('./support/use-keyway');
@@ -37,6 +38,18 @@ describe('catalog import', () => {
       const original = await getProduct('FEED');
       await importCsv(keyway, 'SKU;List Price\nFEED;2.50');
       assert.deepEqual(await getProduct('FEED'), { ...original, listPrice: 250, priceCents: 250 });
+    });
+
+    test('numbers new products in file order, and by category after LAST_UNGROUPED_LINE', async () => {
+      const buildLines = (prefix) =>
+        `${prefix}1,Nut,1,Nuts\n${prefix}2,Bolt,1,Bolts\n${prefix}3,Nut,1,Nuts\n`;
+      const emptyLines = ',,,\n'.repeat(LAST_UNGROUPED_LINE);
+      const header = 'sku,name,listPrice,categoryPath\n';
+      await importCsv(keyway, header + buildLines('ID-A') + emptyLines + buildLines('ID-B'));
+      const { skus } = await keyway.db.one(
+        "SELECT array_agg(sku ORDER BY id) AS skus FROM products WHERE sku LIKE 'ID-%'",
+      );
+      assert.deepEqual(skus, ['ID-A1', 'ID-A2', 'ID-A3', 'ID-B2', 'ID-B1', 'ID-B3']);
     });
 
     test('merges spec columns into the existing specs', async () => {

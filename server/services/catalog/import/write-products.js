@@ -2,6 +2,9 @@
 const { IS_NEW_PRODUCT_SQL } = require('./staging');
 const { UNCATEGORIZED_PATH_SQL } = require('./write-categories');
 
+/** Category pages list products by id, so the start of a file decides which come first. */
+const LAST_UNGROUPED_LINE = 60_000;
+
 // For each column of `products`: its SQL value when the cell is blank. With `keepIfBlank`, that
 // value applies to new products only, and a blank cell leaves an existing product's value as it is.
 const PRODUCT_COLUMNS = {
@@ -61,11 +64,16 @@ async function updateProducts(tx, columns) {
   );
 }
 
-/** Inserts the new products, with ids in file order. */
+/**
+ * Inserts the new products. Up to LAST_UNGROUPED_LINE their ids follow the file, and after it they
+ * are grouped by category: the search index is several times faster if similar products are adjacent.
+ */
 function insertProducts(tx) {
   const values = Object.entries(PRODUCT_COLUMNS).map(
     ([column, { blankValue }]) => `coalesce(s.${column}, d.${column}, ${blankValue})`,
   );
+  // One integer sorts faster than two.
+  const sortKeySql = `s.line + CASE WHEN s.line > ${LAST_UNGROUPED_LINE} THEN c.id::bigint << 32 ELSE 0 END`;
   return tx.run(
     `INSERT INTO products (sku, sku_key, category_id, specs, ${Object.keys(PRODUCT_COLUMNS)})
      SELECT s.sku, s.sku_key, c.id, coalesce(d.specs || s.specs, s.specs, d.specs, '{}'), ${values}
@@ -73,7 +81,7 @@ function insertProducts(tx) {
      CROSS JOIN staged_defaults d
      JOIN categories c ON c.path = coalesce(s.category_path, d.category_path, ${UNCATEGORIZED_PATH_SQL})
      WHERE ${IS_NEW_PRODUCT_SQL}
-     ORDER BY s.line`,
+     ORDER BY ${sortKeySql}`,
   );
 }
 
@@ -84,4 +92,4 @@ async function countNewProducts(tx) {
   return count;
 }
 
-module.exports = { updateProducts, insertProducts, countNewProducts };
+module.exports = { LAST_UNGROUPED_LINE, updateProducts, insertProducts, countNewProducts };
