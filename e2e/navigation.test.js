@@ -52,6 +52,21 @@ test('a link opened while signed out survives a reload of the sign-in screen @de
   await expect(page).toHaveURL('/quotes');
 });
 
+test('the search text of the order list survives a reload @desktop', async ({
+  keyway,
+  page,
+  openAs,
+}) => {
+  await openAs(await keyway.addUser(), '/orders');
+  const searchField = page.getByLabel('Search by order, PO, job or part');
+  await searchField.fill('PO-77');
+  await expect(page).toHaveURL('/orders?q=PO-77');
+
+  await page.reload();
+
+  await expect(searchField).toHaveValue('PO-77');
+});
+
 test('a screen that throws offers a way back @desktop', async ({ keyway, page, openAs }) => {
   const malformedResponse = { json: { success: true, data: { items: [{ id: '1' }] } } };
   await page.route('**/api/orders*', (route) => route.fulfill(malformedResponse));

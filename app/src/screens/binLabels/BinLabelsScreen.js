@@ -8,8 +8,8 @@ import ImportDialog from '../../components/ImportDialog';
 import ListScreen from '../../components/ListScreen';
 import Row from '../../components/Row';
 import useAction from '../../hooks/useAction';
-import useFilteredList from '../../hooks/useFilteredList';
 import useIsDesktop from '../../hooks/useIsDesktop';
+import useRouteFilteredList from '../../hooks/useRouteFilteredList';
 import { api } from '../../services/api';
 import { confirm } from '../../stores/confirm';
 import { showToast } from '../../stores/toast';
@@ -47,9 +47,9 @@ function NoLabels({ q, onCreate }) {
   );
 }
 
-export default function BinLabelsScreen({ route }) {
+export default function BinLabelsScreen() {
   const isDesktop = useIsDesktop();
-  const { query, q, fieldProps } = useFilteredList('/bin-labels', route.params?.q);
+  const { query, q, fieldProps } = useRouteFilteredList('/bin-labels');
   const [selectedCodes, setSelectedCodes] = useState([]);
   const [dialog, setDialog] = useState(null);
   const closeDialog = () => setDialog(null);

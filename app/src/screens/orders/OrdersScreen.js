@@ -5,8 +5,8 @@ import EmptyState from '../../components/EmptyState';
 import FilterField from '../../components/FilterField';
 import ListScreen from '../../components/ListScreen';
 import Picture from '../../components/Picture';
-import useFilteredList from '../../hooks/useFilteredList';
 import useGo from '../../hooks/useGo';
+import useRouteFilteredList from '../../hooks/useRouteFilteredList';
 import SummaryRow, { SummaryHeading } from './SummaryRow';
 
 const STATUS_PILL_PROPS = {
@@ -56,7 +56,7 @@ function NoOrders({ isSearch }) {
 }
 
 export default function OrdersScreen() {
-  const { query, q, fieldProps } = useFilteredList('/orders');
+  const { query, q, fieldProps } = useRouteFilteredList('/orders');
   return (
     <ListScreen
       title="Orders"

@@ -9,8 +9,8 @@ import ListScreen from '../../components/ListScreen';
 import ProductSummary from '../../components/ProductSummary';
 import Text from '../../components/Text';
 import useAction from '../../hooks/useAction';
-import useFilteredList from '../../hooks/useFilteredList';
 import useIsDesktop from '../../hooks/useIsDesktop';
+import useRouteFilteredList from '../../hooks/useRouteFilteredList';
 import { api } from '../../services/api';
 import { confirm } from '../../stores/confirm';
 import PartNumberDialog from './PartNumberDialog';
@@ -55,7 +55,7 @@ function PartNumberRow({ item: { number, product }, onEdit, onDelete }) {
 }
 
 export default function PartNumbersScreen() {
-  const { query, q, fieldProps } = useFilteredList('/part-numbers');
+  const { query, q, fieldProps } = useRouteFilteredList('/part-numbers');
   const [dialog, setDialog] = useState(null);
   const closeDialog = () => setDialog(null);
   const deletion = useAction((number) => api.delete(getPartNumberPath(number)), {
