@@ -25,6 +25,24 @@ test('a label created on the product page can be downloaded as a PDF @phone', as
   expect(await fs.readFile(await download.path(), 'latin1')).toMatch(/^%PDF-/);
 });
 
+test('saving a label again after a lost response creates one label @desktop', async ({
+  keyway,
+  page,
+  openAs,
+}) => {
+  const { sku } = await keyway.addProduct();
+  await openAs(await keyway.addUser(), `/products/${sku}`);
+  const dropResponse = (route) => route.fetch().then(() => route.abort());
+  await page.route('**/api/bin-labels', dropResponse, { times: 1 });
+
+  await page.getByRole('button', { name: 'Make a bin label' }).click();
+  await getButton(page, 'Save label').click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await getButton(page, 'Save label').click();
+
+  await expect(page.getByRole('button', { name: 'Print or edit 1 bin label' })).toBeVisible();
+});
+
 test('the label list shows an edit and a deletion @desktop', async ({ keyway, page, openAs }) => {
   const buyer = await keyway.addUser();
   const { code, product } = await addBinLabel(keyway, buyer);

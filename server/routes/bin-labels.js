@@ -1,5 +1,5 @@
 const express = require('express');
-const { text } = require('@keyway/rules/fields');
+const { id, text } = require('@keyway/rules/fields');
 const { binLabelForm } = require('@keyway/rules/forms/bin-label');
 const { MAX_SKU_CHARS } = require('@keyway/rules/limits');
 const { inBody, inQuery, validate } = require('../middleware/validate');
@@ -13,6 +13,7 @@ const { filteredPageForm } = require('../utils/filtered-page');
 const { reply } = require('../utils/reply');
 
 const { code: codeField, ...editableFields } = binLabelForm;
+const createForm = { ...binLabelForm, requestId: id('Request id', { optional: true }) };
 const listForm = { ...filteredPageForm, sku: text('SKU', { max: MAX_SKU_CHARS, optional: true }) };
 
 function rejectMalformedCode(req, res, next, code) {
@@ -27,7 +28,7 @@ module.exports = function createBinLabelRouter({ db }) {
     reply(res, await listBinLabels(db, req.user.accountId, req.input));
   });
 
-  router.post('/', validate(inBody(binLabelForm)), async (req, res) => {
+  router.post('/', validate(inBody(createForm)), async (req, res) => {
     reply(res, await createBinLabel(db, req.user.accountId, req.input), 201);
   });
 

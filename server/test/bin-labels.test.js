@@ -1,5 +1,6 @@
 const assert = require('node:assert/strict');
-const { test } = require('node:test');
+const { randomUUID } = require('node:crypto');
+const { describe, test } = require('node:test');
 const { addBinLabel, uploadCsv } = require('./support/crib');
 const { getData } = require('./support/get-data');
 const { useKeyway } = require('./support/use-keyway');
@@ -34,6 +35,40 @@ test('concurrent requests for one code create one label', async () => {
   const body = { code: 'A-1', sku: (await keyway.addProduct()).sku, defaultQty: 1 };
   const responses = await Promise.all([1, 2, 3].map(() => buyer.post('/bin-labels', body)));
   assert.deepEqual(responses.map(({ status }) => status).sort(), [201, 409, 409]);
+});
+
+describe('requestId', () => {
+  for (const [subject, code] of [
+    ['a generated code', ''],
+    ['a given code', 'A-1'],
+  ]) {
+    test(`concurrent retries create one label with ${subject}`, async () => {
+      const buyer = await keyway.addUser();
+      const fields = { code, sku: (await keyway.addProduct()).sku, requestId: randomUUID() };
+      await Promise.all([1, 2, 3].map(() => addBinLabel(keyway, buyer, fields)));
+      assert.equal((await getData(buyer, '/bin-labels')).total, 1);
+    });
+  }
+
+  test('a retry saves the fields that were edited since the first request', async () => {
+    const buyer = await keyway.addUser();
+    const requestId = randomUUID();
+    const label = await addBinLabel(keyway, buyer, { requestId });
+    const retriedLabel = await addBinLabel(keyway, buyer, {
+      sku: label.sku,
+      defaultQty: 9,
+      requestId,
+    });
+    assert.deepEqual(retriedLabel, { ...label, defaultQty: 9 });
+  });
+
+  test('a retry cannot take the code of another label', async () => {
+    const buyer = await keyway.addUser();
+    const requestId = randomUUID();
+    const { code, sku } = await addBinLabel(keyway, buyer);
+    await addBinLabel(keyway, buyer, { requestId });
+    await buyer.post('/bin-labels', { code, sku, defaultQty: 1, requestId }).expect(409);
+  });
 });
 
 test('two accounts can use the same code', async () => {

@@ -29,9 +29,10 @@ async function generateCodes(tx, accountId, count, reservedKeys = new Set()) {
 async function upsertBinLabels(tx, accountId, labels) {
   const records = labels.map((label) => ({ ...label, key: partKey(label.code) }));
   await tx.run(
-    `INSERT INTO bin_labels (account_id, code_key, code, sku, default_qty, location)
-     SELECT $1, key, code, sku, "defaultQty", coalesce(location, '')
-     FROM json_to_recordset($2) AS (key text, code text, sku text, "defaultQty" int, location text)
+    `INSERT INTO bin_labels (account_id, code_key, code, sku, default_qty, location, request_id)
+     SELECT $1, key, code, sku, "defaultQty", coalesce(location, ''), "requestId"
+     FROM json_to_recordset($2)
+       AS (key text, code text, sku text, "defaultQty" int, location text, "requestId" uuid)
      ON CONFLICT (account_id, code_key) DO UPDATE
        SET sku = excluded.sku, default_qty = excluded.default_qty, location = excluded.location`,
     [accountId, JSON.stringify(records)],
@@ -52,12 +53,31 @@ async function assertCodeIsUnused(tx, accountId, code) {
   throw conflict('code_taken', message, { errors: [{ field: 'code', message }] });
 }
 
-/** `fields` is `{ code?, sku, defaultQty, location? }`. `sku` may be any unambiguous part number. */
+/** Returns `requestedCode` if it is unused, or a generated code if it is empty. */
+async function allocateCode(tx, accountId, requestedCode) {
+  const [code] = requestedCode ? [requestedCode] : await generateCodes(tx, accountId, 1);
+  await assertCodeIsUnused(tx, accountId, code);
+  return code;
+}
+
+/** Returns the code of the label that `requestId` created, unless `code` names another. */
+async function findRetriedCode(tx, accountId, { requestId, code }) {
+  const label = await tx.one(
+    'SELECT code FROM bin_labels WHERE account_id = $1 AND request_id = $2 AND code_key = coalesce($3, code_key)',
+    [accountId, requestId, code ? partKey(code) : null],
+  );
+  return label?.code;
+}
+
+/**
+ * `fields` is `{ code?, sku, defaultQty, location?, requestId? }`. `sku` may be any unambiguous part
+ * number. A retry with the same `requestId` updates the label that the first request created.
+ */
 function createBinLabel(db, accountId, fields) {
   return reviseAccount(db, accountId, async (tx) => {
     const { sku } = await requireProduct(tx, accountId, fields.sku);
-    const [code] = fields.code ? [fields.code] : await generateCodes(tx, accountId, 1);
-    await assertCodeIsUnused(tx, accountId, code);
+    const retriedCode = await findRetriedCode(tx, accountId, fields);
+    const code = retriedCode ?? (await allocateCode(tx, accountId, fields.code));
     await upsertBinLabels(tx, accountId, [{ ...fields, code, sku }]);
     return getBinLabel(tx, accountId, code);
   });

@@ -1,3 +1,5 @@
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 import { formatCount } from '@keyway/rules/format';
 import { binLabelForm } from '@keyway/rules/forms/bin-label';
 import Field from '../../components/Field';
@@ -21,10 +23,12 @@ export default function BinLabelDialog({ label, product, initialCode = '', onSav
     code: initialCode,
   };
 
+  // A retry after a lost response reuses `requestId`, so the server creates one label.
+  const [requestId] = useState(() => randomUUID());
   const form = useRuledForm(binLabelForm, defaultValues, async (values) => {
     const savedLabel = label
       ? await api.patch(getLabelPath(label.code), values)
-      : await api.post('/bin-labels', values);
+      : await api.post('/bin-labels', { ...values, requestId });
     reloadLabels();
     showToast(`Saved label ${savedLabel.code} for ${savedLabel.product.name}.`);
     onSaved?.(savedLabel);
