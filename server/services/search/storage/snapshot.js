@@ -6,7 +6,8 @@ const { queueJob } = require('../../job-queue');
 const { loadDictionary } = require('../query/dictionary');
 const { loadBrands } = require('./brands');
 const { loadCategories } = require('./categories');
-const { INDEX_FORMAT_VERSION, decodeColumn } = require('./format');
+const { loadColumns } = require('./columns');
+const { INDEX_FORMAT_VERSION } = require('./format');
 const { ON_SALE_KEY, OUT_OF_STOCK_KEY } = require('./keys');
 const { readPostings } = require('./postings');
 const { buildStockChangesSql } = require('./stock-changes');
@@ -29,35 +30,6 @@ const UNSEEN_CHANGES_SQL = buildStockChangesSql(`
     SELECT product_id FROM search_stock_changes
     WHERE transaction_id BETWEEN pg_snapshot_xmax($1) AND pg_snapshot_xmax(pg_current_snapshot())
        OR transaction_id = ANY (ARRAY(SELECT pg_snapshot_xip($1)))))`);
-
-/** Category and brand ids usually fit in 16 bits, which halves the memory of their columns. */
-function narrowColumn(values) {
-  if (values.BYTES_PER_ELEMENT <= 2) return values;
-  for (let index = 0; index < values.length; index += 1) {
-    if (values[index] >= 2 ** 16) return values;
-  }
-  return new Uint16Array(values);
-}
-
-/** Returns the columns by segment. A column with the same revision in `previous` is reused. */
-async function loadColumns(tx, previous) {
-  const columns = [];
-  const columnsByRevision = new Map();
-  for (const { segment, name, revision } of await tx.all(
-    'SELECT segment, name, revision FROM search_columns',
-  )) {
-    let values = previous?.columnsByRevision.get(revision);
-    if (!values) {
-      const { data } = await tx.one('SELECT data FROM search_columns WHERE revision = $1', [
-        revision,
-      ]);
-      values = narrowColumn(decodeColumn(name, data));
-    }
-    columnsByRevision.set(revision, values);
-    columns[segment] = { ...columns[segment], [name]: values };
-  }
-  return { columns, columnsByRevision };
-}
 
 function createCaches() {
   return {
