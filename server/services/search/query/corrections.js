@@ -3,7 +3,7 @@ const { EMPTY_SET } = require('../storage/set-algebra');
 const { toTermKey } = require('../storage/keys');
 const { calculateEditCost } = require('../text/edit-cost');
 const { UNIT_WORDS, findUnit } = require('../text/units');
-const { intersectClauses } = require('./clauses');
+const { intersectClauses } = require('./evaluate-clauses');
 const { findSpellingCandidates, scoreCandidate } = require('./spelling');
 
 /** Bounds the work for a long query. */

@@ -1,6 +1,6 @@
-const { evaluateQuery, findFullMatches, intersectClauses } = require('./clauses');
 const { applyCorrections, findCorrections } = require('./corrections');
 const { selectLeadingIds } = require('./diversity');
+const { evaluateQuery, findFullMatches, intersectClauses } = require('./evaluate-clauses');
 const { findNearestProducts } = require('./nearest');
 const { selectTopProducts } = require('./ranking');
 const { MAX_ANALYZED_PRODUCTS } = require('./scoped-postings');

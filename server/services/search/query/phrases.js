@@ -1,7 +1,7 @@
 // Completes a partly typed query from the phrases and words of the catalog.
 const { toPairKey, toTermKey } = require('../storage/keys');
 const { extractTerms } = require('../text/tokenize');
-const { findFullMatches } = require('./clauses');
+const { findFullMatches } = require('./evaluate-clauses');
 
 const MAX_PHRASES = 6;
 const MAX_COMPLETED_WORDS = 4;
