@@ -11,6 +11,13 @@ import useSubmitSearch from './useSubmitSearch';
 const DEBOUNCE_MS = 30;
 const NO_SUGGESTIONS = { recent: [], phrases: [], categories: [], products: [] };
 
+/** `mfrName` comes last, because the line is truncated at its end. */
+function formatProductDetail({ sku, discontinued, priceCents, uom, mfrName }) {
+  const priceText = `${formatMoney(priceCents)} ${formatUnit(uom)}`;
+  const labels = [`SKU ${sku}`, discontinued ? 'No longer available' : priceText, mfrName];
+  return labels.filter(Boolean).join(' · ');
+}
+
 /**
  * Returns the options for the text in the search box, each `{ key, title, onSelect }` with an `icon`
  * or a `thumbnailUrl`. Responses are cached by their text, so a slow one never replaces a newer one.
@@ -50,9 +57,7 @@ export default function useSuggestions() {
     key: `product:${product.sku}`,
     thumbnailUrl: product.thumbnailUrl,
     title: product.name,
-    detail: product.discontinued
-      ? `SKU ${product.sku} · No longer available`
-      : `SKU ${product.sku} · ${formatMoney(product.priceCents)} ${formatUnit(product.uom)}`,
+    detail: formatProductDetail(product),
     onSelect: () => {
       rememberProduct(product);
       openScreen('Product', { sku: product.sku });
